@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { isCurrency } from './currency';
+import { itemFieldsSchema } from './item';
+
+export const LANGUAGES = ['en', 'hi', 'bn'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** The user's choices, which travel with a backup. */
+export const preferencesSchema = z.object({
+  language: z.enum(['system', ...LANGUAGES]),
+  defaultOffsets: itemFieldsSchema.shape.offsets,
+  defaultTime: itemFieldsSchema.shape.reminderTime,
+  defaultCurrency: itemFieldsSchema.shape.currency,
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+/** The preferences, and what is true of this phone alone. Times are epoch milliseconds. */
+export interface Settings extends Preferences {
+  /** Keeps titles out of notifications and widgets. */
+  hideNames: boolean;
+  permissionsAsked: boolean;
+  lastSeenAt: number | null;
+  lastBackupAt: number | null;
+  /** The time of the oldest change that no backup holds. */
+  unbackedSince: number | null;
+  backupNudgeDismissedAt: number | null;
+}
+
+export function initialSettings(regionCurrency: string | null): Settings {
+  return {
+    language: 'system',
+    defaultOffsets: [30, 7, 1],
+    defaultTime: '09:00',
+    defaultCurrency: regionCurrency && isCurrency(regionCurrency) ? regionCurrency : 'INR',
+    hideNames: false,
+    permissionsAsked: false,
+    lastSeenAt: null,
+    lastBackupAt: null,
+    unbackedSince: null,
+    backupNudgeDismissedAt: null,
+  };
+}
+
+const isLanguage = (code: string): code is Language => LANGUAGES.some((language) => language === code);
+
+export function languageToSpeak(
+  choice: Preferences['language'],
+  phoneLanguages: readonly string[],
+): Language {
+  return [choice, ...phoneLanguages].find(isLanguage) ?? 'en';
+}

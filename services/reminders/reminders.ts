@@ -1,0 +1,136 @@
+import { wordingFor } from '../../i18n/wording';
+import type { Reminder } from '../../rules/reminderPlan';
+import type { Language } from '../../rules/settings';
+import type { WallTime } from '../../rules/wallTime';
+import type { CoreAdapters } from '../adapters';
+import { createQueue } from '../queue';
+import { createSignal, partOf, type Signal } from '../signal';
+import type { Store } from '../storage/store';
+import { drawUpAgenda } from './agenda';
+import { applyAgenda } from './applyAgenda';
+import { createLedger } from './ledger';
+import type { PermissionStatus } from './scheduler';
+
+export const TEST_DELAY_SECONDS = 5;
+
+export interface ReminderState {
+  /** Null until the phone has been asked. */
+  permission: PermissionStatus | null;
+  planned: readonly Reminder[];
+  /** Ids of planned reminders that the phone does not hold. */
+  unarmed: readonly string[];
+  firstQueued: WallTime | null;
+  /** Whether the phone refused any call of the last run. */
+  failed: boolean;
+}
+
+export type Reminders = ReturnType<typeof createReminders>;
+
+export function createReminders(store: Store, language: Signal<Language>, adapters: CoreAdapters) {
+  const { scheduler, clock, system } = adapters;
+  const state = createSignal<ReminderState>({
+    permission: null,
+    planned: [],
+    unarmed: [],
+    firstQueued: null,
+    failed: false,
+  });
+  const ledger = createLedger(store.database, system.logError);
+  const queue = createQueue();
+  let waiting: Promise<void> | null = null;
+  let reissueNext = false;
+  let labelledIn: Language | null = null;
+  let testAt: number | null = null;
+
+  async function label() {
+    const { t, language: spoken } = wordingFor(language.get());
+    if (labelledIn === spoken) return;
+    await scheduler.setLabels({
+      channel: t('notice.channel'),
+      renew: t('detail.markRenewed'),
+      snooze: t('notice.snooze'),
+    });
+    labelledIn = spoken;
+  }
+
+  async function run(reissue: boolean) {
+    await label().catch(system.logError);
+    const permission = await scheduler.permissionStatus();
+    const pending = await scheduler.listPending();
+    const now = clock.now();
+    const delivered = await ledger.delivered(pending, now);
+    const { items, settings } = store.household.get();
+    const agenda = drawUpAgenda({
+      items,
+      now,
+      zone: clock.timeZone(),
+      voice: { ...wordingFor(language.get()), hideNames: settings.hideNames },
+      pending,
+      delivered,
+      checkInTime: system.android && settings.defaultTime,
+      testAt,
+    });
+    const { unarmed, refusals } = await applyAgenda(adapters, agenda, {
+      pending,
+      allowed: permission === 'granted',
+      reissue,
+    });
+    state.set({
+      permission,
+      planned: agenda.reminders,
+      unarmed,
+      firstQueued: agenda.firstQueued,
+      failed: refusals > 0,
+    });
+    await ledger.replace([...delivered, ...agenda.records.filter(({ id }) => !unarmed.includes(id))]);
+  }
+
+  /** Runs never overlap, and calls made during one share the next. A failure shows in `state`. */
+  function sync(): Promise<void> {
+    waiting ??= queue(async () => {
+      const reissue = reissueNext;
+      waiting = null;
+      reissueNext = false;
+      try {
+        await run(reissue);
+      } catch (error) {
+        system.logError(error);
+        state.set({ ...state.get(), failed: true });
+      }
+      // An alarm that could not be issued again may be one that the system has dropped.
+      reissueNext ||= reissue && state.get().failed;
+    });
+    return waiting;
+  }
+
+  function rearm(): Promise<void> {
+    reissueNext = true;
+    return sync();
+  }
+
+  async function askPermission() {
+    await label();
+    await scheduler.requestPermission();
+    await rearm();
+  }
+
+  partOf(store.household, ({ items }) => items).subscribe(sync);
+  partOf(store.household, ({ settings }) => settings.hideNames).subscribe(sync);
+  language.subscribe(sync);
+
+  return {
+    state: state as Signal<ReminderState>,
+    sync,
+    rearm,
+    askPermission,
+
+    /** Shows the system's prompt while it still can be shown, and its settings after that. */
+    fixPermission: () =>
+      state.get().permission === 'askable' ? askPermission() : system.openNotificationSettings(),
+
+    sendTest() {
+      testAt = clock.now() + TEST_DELAY_SECONDS * 1000;
+      return sync();
+    },
+  };
+}

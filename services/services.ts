@@ -1,0 +1,23 @@
+import type { Adapters } from './adapters';
+import { type Core, createCore } from './core';
+import { openStore } from './storage/store';
+
+export type Services = Core;
+
+async function build(adapters: Adapters): Promise<Services> {
+  return createCore(await openStore(adapters, () => Promise.resolve()), adapters);
+}
+
+const opened = new WeakMap<Adapters, Promise<Services>>();
+
+/** One set of services for each process: the screens and a background task share it. A failure can be retried. */
+export function openServices(adapters: Adapters): Promise<Services> {
+  const services =
+    opened.get(adapters) ??
+    build(adapters).catch((error: unknown) => {
+      opened.delete(adapters);
+      throw error;
+    });
+  opened.set(adapters, services);
+  return services;
+}

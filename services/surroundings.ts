@@ -1,0 +1,31 @@
+import { addDays, type Day } from '../rules/day';
+import { type Language, languageToSpeak } from '../rules/settings';
+import { dayOfWall, instantOf, wallTime, type WallTime, wallTimeAt } from '../rules/wallTime';
+import type { CoreAdapters } from './adapters';
+import type { Clock } from './phone';
+import { createSignal, type Signal } from './signal';
+import type { Store } from './storage/store';
+
+export const wallNow = (clock: Clock): WallTime => wallTimeAt(clock.now(), clock.timeZone());
+export const todayOn = (clock: Clock): Day => dayOfWall(wallNow(clock));
+export const nextMidnight = (clock: Clock): number =>
+  instantOf(wallTime(addDays(todayOn(clock), 1), '00:00'), clock.timeZone());
+
+/** The day and the language, which can both change while the app is not looking. */
+export interface Surroundings {
+  today: Signal<Day>;
+  language: Signal<Language>;
+  reread: () => void;
+}
+
+export function createSurroundings({ household }: Store, { clock, system }: CoreAdapters): Surroundings {
+  const readLanguage = () => languageToSpeak(household.get().settings.language, system.languages());
+  const today = createSignal(todayOn(clock));
+  const language = createSignal(readLanguage());
+  const reread = () => {
+    today.set(todayOn(clock));
+    language.set(readLanguage());
+  };
+  household.subscribe(reread);
+  return { today, language, reread };
+}

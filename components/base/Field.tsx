@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+import { Input, type InputProps } from './Input';
+import { layout } from './layout';
+import { Note } from './Note';
+import { Text } from './Text';
+
+interface Props extends Omit<InputProps, 'wrong'> {
+  hint?: string;
+  error?: string | false;
+}
+
+export function Field({ hint, error, ...input }: Props) {
+  const note = error || hint;
+  return (
+    <View style={layout.tight}>
+      <Text variant="label">{input.label}</Text>
+      <Input wrong={Boolean(error)} accessibilityHint={note} {...input} />
+      {note ? <Note wrong={Boolean(error)}>{note}</Note> : null}
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { space, TOUCH_SIZE } from '../../constants/theme';
+import { usePalette } from '../../context/palette';
+import { layout } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface LinkProps {
+  label: string;
+  onPress: () => void;
+}
+
+export function Link({ label, onPress }: LinkProps) {
+  return (
+    <Touchable onPress={() => onPress()} style={[layout.centre, styles.link]}>
+      {/* A border, because Android cannot colour an underline. */}
+      <Text variant="emphasis" centred style={[styles.underline, { borderColor: usePalette().gold }]}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { minHeight: TOUCH_SIZE, maxWidth: '100%', paddingHorizontal: space.s },
+  underline: { borderBottomWidth: 2 },
+});

@@ -1,0 +1,49 @@
+import { useCallback } from 'react';
+import { View } from 'react-native';
+import { useAdapters } from '../../context/adapters';
+import { useServices } from '../../context/services';
+import { useWording } from '../../context/wording';
+import { useLoaded } from '../../hooks/useLoaded';
+import type { Item } from '../../rules/item';
+import { dayOfWall, wallTimeAt } from '../../rules/wallTime';
+import { FirstFew } from '../base/FirstFew';
+import { layout } from '../base/layout';
+import { Note } from '../base/Note';
+import { Panel } from '../base/Panel';
+import { Text } from '../base/Text';
+import { WarningRow } from '../base/WarningRow';
+
+export function RenewalHistory({ item }: { item: Item }) {
+  const { t, format } = useWording();
+  const { store } = useServices();
+  const zone = useAdapters().clock.timeZone();
+  const { value: events, error, retry } = useLoaded(useCallback(() => store.renewalsOf(item), [store, item]));
+
+  if (error) {
+    return (
+      <WarningRow
+        glyph="history"
+        text={t('detail.historyFailed')}
+        fix={{ label: t('common.tryAgain'), onPress: retry }}
+      />
+    );
+  }
+  return (
+    <Panel title={t('detail.history')} style={layout.stack}>
+      {events?.length === 0 && <Note>{t('detail.noHistory')}</Note>}
+      <FirstFew of={events ?? []}>
+        {({ id, previousDue, newDue, cost, currency, at }) => (
+          <View key={id}>
+            <Text>{t('detail.moved', { from: format.day(previousDue), to: format.day(newDue) })}</Text>
+            <View style={layout.spread}>
+              <Note>
+                {t('detail.recordedOn', { date: format.day(dayOfWall(wallTimeAt(Date.parse(at), zone))) })}
+              </Note>
+              {cost !== null && <Text variant="label">{format.money(cost, currency)}</Text>}
+            </View>
+          </View>
+        )}
+      </FirstFew>
+    </Panel>
+  );
+}

@@ -1,0 +1,4 @@
+import type { Adapters } from '../services/adapters';
+import { requiredContext } from './requiredContext';
+
+export const [AdaptersContext, useAdapters] = requiredContext<Adapters>('Adapters');

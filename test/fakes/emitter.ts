@@ -1,0 +1,12 @@
+export function createEmitter<Event>() {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    on(listener: (event: Event) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit(event: Event) {
+      for (const listener of [...listeners]) listener(event);
+    },
+  };
+}

@@ -21,6 +21,8 @@ export interface Settings extends Preferences {
   hideNames: boolean;
   permissionsAsked: boolean;
   lastSeenAt: number | null;
+  /** The day and zone for which the Android widget's task last topped reminders up. */
+  toppedUpFor: string | null;
   lastBackupAt: number | null;
   /** The time of the oldest change that no backup holds. */
   unbackedSince: number | null;
@@ -36,6 +38,7 @@ export function initialSettings(regionCurrency: string | null): Settings {
     hideNames: false,
     permissionsAsked: false,
     lastSeenAt: null,
+    toppedUpFor: null,
     lastBackupAt: null,
     unbackedSince: null,
     backupNudgeDismissedAt: null,

@@ -1,15 +1,10 @@
-import type { Clock, PhoneSystem } from './phone';
-import type { ReminderScheduler } from './reminders/scheduler';
-import type { SqlConnection } from './storage/database';
-
-/** What storage and reminders need from a phone. */
-export interface CoreAdapters {
-  openDatabase: () => Promise<SqlConnection>;
-  scheduler: ReminderScheduler;
-  clock: Clock;
-  system: PhoneSystem;
-  newId: () => string;
-}
+import type { CoreAdapters } from './coreAdapters';
+import type { Unsubscribe } from './signal';
+import type { HomeWidget } from './widget';
 
 /** Everything the app needs from a phone. An entry point builds the set and hands it in. */
-export type Adapters = CoreAdapters;
+export interface Adapters extends CoreAdapters {
+  homeWidget: HomeWidget;
+  /** Reports each link that opens the app once, the one that started it included. */
+  onLink: (listener: (link: string) => void) => Unsubscribe;
+}

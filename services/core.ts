@@ -1,4 +1,4 @@
-import type { CoreAdapters } from './adapters';
+import type { CoreAdapters } from './coreAdapters';
 import { createItems, type Items } from './items';
 import { type Absence, createAbsence } from './reminders/absence';
 import { createReminders, type Reminders } from './reminders/reminders';
@@ -7,7 +7,7 @@ import type { Store } from './storage/store';
 import { createSurroundings, nextMidnight, type Surroundings } from './surroundings';
 
 /** The items and their reminders, on which every other service is built. */
-export interface Core extends Omit<Surroundings, 'reread'> {
+export interface Core extends Surroundings {
   store: Store;
   items: Items;
   reminders: Reminders;
@@ -55,6 +55,7 @@ export function createCore(store: Store, adapters: CoreAdapters): Core {
     store,
     today,
     language,
+    reread,
     items,
     reminders,
     absence,

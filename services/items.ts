@@ -9,7 +9,7 @@ import {
   type RenewalTerms,
   rollForward,
 } from '../rules/renewal';
-import type { CoreAdapters } from './adapters';
+import type { CoreAdapters } from './coreAdapters';
 import { createSignal } from './signal';
 import type { Store } from './storage/store';
 import { todayOn } from './surroundings';

@@ -1,4 +1,4 @@
-export type Queue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type Queue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one after another. A failure goes to its own caller and does not stop the next task. */
 export function createQueue(): Queue {
@@ -8,4 +8,15 @@ export function createQueue(): Queue {
     last = result;
     return result;
   };
+}
+
+/** Makes runs of `task` take turns, with all the calls made during one run sharing the next. */
+export function coalesce(task: () => Promise<void>): () => Promise<void> {
+  const queue = createQueue();
+  let waiting: Promise<void> | null = null;
+  return () =>
+    (waiting ??= queue(() => {
+      waiting = null;
+      return task();
+    }));
 }

@@ -1,11 +1,16 @@
 import type { Adapters } from './adapters';
 import { type Core, createCore } from './core';
 import { openStore } from './storage/store';
+import { createWidget, type Widget } from './widget';
 
-export type Services = Core;
+export interface Services extends Core {
+  widget: Widget;
+}
 
 async function build(adapters: Adapters): Promise<Services> {
-  return createCore(await openStore(adapters, () => Promise.resolve()), adapters);
+  const core = createCore(await openStore(adapters, () => Promise.resolve()), adapters);
+  const widget = createWidget(core, adapters.homeWidget, adapters);
+  return { ...core, widget };
 }
 
 const opened = new WeakMap<Adapters, Promise<Services>>();

@@ -1,7 +1,7 @@
 import { addDays, type Day } from '../rules/day';
 import { type Language, languageToSpeak } from '../rules/settings';
 import { dayOfWall, instantOf, wallTime, type WallTime, wallTimeAt } from '../rules/wallTime';
-import type { CoreAdapters } from './adapters';
+import type { CoreAdapters } from './coreAdapters';
 import type { Clock } from './phone';
 import { createSignal, type Signal } from './signal';
 import type { Store } from './storage/store';

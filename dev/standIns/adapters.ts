@@ -1,5 +1,6 @@
 import type { Adapters } from '../../services/adapters';
 import { openDatabaseInTurn } from './database';
+import { homeWidget, links } from './homeScreen';
 import { system } from './system';
 import { clock, scheduler } from './time';
 
@@ -8,5 +9,7 @@ export const adapters: Adapters = {
   scheduler,
   clock,
   system,
+  homeWidget,
+  onLink: links.listen,
   newId: () => crypto.randomUUID(),
 };

@@ -1,5 +1,5 @@
 import { MAX_PENDING } from '../../rules/reminderPlan';
-import type { CoreAdapters } from '../adapters';
+import type { CoreAdapters } from '../coreAdapters';
 import type { Agenda } from './agenda';
 import type { Notice } from './scheduler';
 

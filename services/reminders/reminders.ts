@@ -2,8 +2,8 @@ import { wordingFor } from '../../i18n/wording';
 import type { Reminder } from '../../rules/reminderPlan';
 import type { Language } from '../../rules/settings';
 import type { WallTime } from '../../rules/wallTime';
-import type { CoreAdapters } from '../adapters';
-import { createQueue } from '../queue';
+import type { CoreAdapters } from '../coreAdapters';
+import { coalesce } from '../queue';
 import { createSignal, partOf, type Signal } from '../signal';
 import type { Store } from '../storage/store';
 import { drawUpAgenda } from './agenda';
@@ -36,8 +36,6 @@ export function createReminders(store: Store, language: Signal<Language>, adapte
     failed: false,
   });
   const ledger = createLedger(store.database, system.logError);
-  const queue = createQueue();
-  let waiting: Promise<void> | null = null;
   let reissueNext = false;
   let labelledIn: Language | null = null;
   let testAt: number | null = null;
@@ -85,23 +83,19 @@ export function createReminders(store: Store, language: Signal<Language>, adapte
     await ledger.replace([...delivered, ...agenda.records.filter(({ id }) => !unarmed.includes(id))]);
   }
 
-  /** Runs never overlap, and calls made during one share the next. A failure shows in `state`. */
-  function sync(): Promise<void> {
-    waiting ??= queue(async () => {
-      const reissue = reissueNext;
-      waiting = null;
-      reissueNext = false;
-      try {
-        await run(reissue);
-      } catch (error) {
-        system.logError(error);
-        state.set({ ...state.get(), failed: true });
-      }
-      // An alarm that could not be issued again may be one that the system has dropped.
-      reissueNext ||= reissue && state.get().failed;
-    });
-    return waiting;
-  }
+  /** Never rejects: a failure shows in `state`. */
+  const sync = coalesce(async () => {
+    const reissue = reissueNext;
+    reissueNext = false;
+    try {
+      await run(reissue);
+    } catch (error) {
+      system.logError(error);
+      state.set({ ...state.get(), failed: true });
+    }
+    // An alarm that could not be issued again may be one that the system has dropped.
+    reissueNext ||= reissue && state.get().failed;
+  });
 
   function rearm(): Promise<void> {
     reissueNext = true;

@@ -1,6 +1,6 @@
 import { bySoonest, type Item, LIMITS, type RenewalEvent } from '../../rules/item';
 import { initialSettings, type Settings } from '../../rules/settings';
-import type { CoreAdapters } from '../adapters';
+import type { CoreAdapters } from '../coreAdapters';
 import { createSignal, type Signal } from '../signal';
 import { type Change, type Household, householdAfter, touchesItems, writeChange } from './change';
 import { type Database, inTransaction, shareConnection, type SqlConnection } from './database';

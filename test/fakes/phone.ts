@@ -1,6 +1,7 @@
 import { dayOfWall, instantOf, timeOfWall, wallTime, wallTimeAt } from '../../rules/wallTime';
 import { createAlarms } from './alarms';
 import { createEmitter } from './emitter';
+import { createInbox } from './inbox';
 import { InMemoryScheduler } from './scheduler';
 import { createSqlite } from './sqlite';
 
@@ -14,6 +15,7 @@ export async function createPhone({
   const instantAt = (local, inZone) => instantOf(wallTime(...local.split(' ')), inZone);
   const alarms = createAlarms();
   const presence = createEmitter();
+  const links = createInbox();
   const backHandlers = [];
   let ids = 0;
 
@@ -27,6 +29,9 @@ export async function createPhone({
     disk: await createSqlite(databaseFile),
     scheduler: new InMemoryScheduler(() => phone.now),
     setPresence: presence.emit,
+    openLink: links.post,
+    /** The timeline last handed to the widget. */
+    widget: [],
     pressBack: () => backHandlers.at(-1)(),
 
     local(instant) {
@@ -50,6 +55,8 @@ export async function createPhone({
     adapters: () => ({
       openDatabase: async () => phone.disk,
       scheduler: phone.scheduler,
+      homeWidget: { redraw: async (feed) => void (phone.widget = feed.timeline()) },
+      onLink: links.listen,
       newId: () => `id-${++ids}`,
       clock: { now: () => phone.now, timeZone: () => phone.zone, wakeAt: alarms.wakeAt },
       system: {

@@ -7,6 +7,7 @@ import type {
   ReminderScheduler,
 } from '../../services/reminders/scheduler';
 import { createSignal } from '../../services/signal';
+import { createInbox } from './inbox';
 
 export interface NotificationCentre {
   permission: PermissionStatus;
@@ -37,8 +38,7 @@ export class InMemoryScheduler implements ReminderScheduler {
   refuses: (call: Call) => boolean = () => false;
   lateByMs = 0;
   answerToPrompt: PermissionStatus = 'granted';
-  private listener: ((response: NoticeResponse) => void) | null = null;
-  private unheard: NoticeResponse | null = null;
+  private readonly taps = createInbox<NoticeResponse>();
 
   constructor(
     private readonly now: () => number,
@@ -93,8 +93,7 @@ export class InMemoryScheduler implements ReminderScheduler {
 
   tap({ id, subject }: Notice, action: NoticeAction = 'open') {
     this.set({ shown: without(this.shown, id) });
-    if (this.listener) this.listener({ action, subject });
-    else this.unheard = { action, subject };
+    this.taps.post({ action, subject });
   }
 
   schedule = async (notice: Notice) => {
@@ -122,12 +121,5 @@ export class InMemoryScheduler implements ReminderScheduler {
     if (this.centre.get().permission === 'askable') this.set({ permission: this.answerToPrompt });
   };
 
-  onResponse = (listener: (response: NoticeResponse) => void) => {
-    this.listener = listener;
-    if (this.unheard) listener(this.unheard);
-    this.unheard = null;
-    return () => {
-      this.listener = null;
-    };
-  };
+  onResponse = this.taps.listen;
 }

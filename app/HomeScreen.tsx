@@ -14,10 +14,10 @@ import { AwayNote } from '../components/reminders/AwayNote';
 import { ReminderWarning } from '../components/reminders/ReminderWarning';
 import { useWording } from '../context/wording';
 import { useItems } from '../hooks/useHousehold';
+import { useOpenItem } from '../hooks/useOpenItem';
 import { useToday } from '../hooks/useToday';
 import type { Item } from '../rules/item';
 import { isFiltering, listItems, NO_FILTER } from '../rules/itemList';
-import { useOpenItem } from './useOpenItem';
 
 function HomeList({ items, onAdd }: { items: readonly Item[]; onAdd: () => void }) {
   const { t } = useWording();

@@ -3,9 +3,11 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { usePalette } from '../context/palette';
+import { CalendarScreen } from './CalendarScreen';
 import { DetailScreen } from './DetailScreen';
 import { EditorScreen } from './EditorScreen';
 import { HomeScreen } from './HomeScreen';
+import { MoneyScreen } from './MoneyScreen';
 import type { ScreenProps, StackRoutes, TabRoutes } from './routes';
 import { SettingsScreen } from './SettingsScreen';
 import { TabBar } from './TabBar';
@@ -19,6 +21,8 @@ function Tabs({ navigation }: ScreenProps<'Tabs'>) {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Money" component={MoneyScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -12,6 +12,8 @@ import type { TabRoutes } from './routes';
 
 const TAB_GLYPHS: Record<keyof TabRoutes, Glyph> = {
   Home: 'home',
+  Calendar: 'calendar-today',
+  Money: 'account-balance-wallet',
   Settings: 'settings',
 };
 

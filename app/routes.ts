@@ -4,6 +4,8 @@ import type { Day } from '../rules/day';
 
 export type TabRoutes = {
   Home: undefined;
+  Calendar: undefined;
+  Money: undefined;
   Settings: undefined;
 };
 

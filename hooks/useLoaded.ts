@@ -6,8 +6,11 @@ interface Loaded<Value> {
   error?: unknown;
 }
 
-/** Runs `load` whenever its identity changes, keeping the last result until the next arrives. */
-export function useLoaded<Value>(load: () => Promise<Value>): Loaded<Value> & { retry: () => void } {
+/** Runs `load` whenever it or `cause` changes, keeping the last result until the next arrives. */
+export function useLoaded<Value>(
+  load: () => Promise<Value>,
+  cause?: unknown,
+): Loaded<Value> & { retry: () => void } {
   const { logError } = useAdapters().system;
   const [loaded, setLoaded] = useState<Loaded<Value>>({});
   const [tries, setTries] = useState(0);
@@ -23,6 +26,6 @@ export function useLoaded<Value>(load: () => Promise<Value>): Loaded<Value> & { 
     return () => {
       isCurrent = false;
     };
-  }, [load, logError, tries]);
+  }, [load, cause, logError, tries]);
   return { ...loaded, retry: () => setTries(tries + 1) };
 }

@@ -9,7 +9,7 @@ import type { Period } from '../rules/recurrence';
 import type { Language } from '../rules/settings';
 import { roughSpan } from '../rules/urgency';
 import { dayOfWall, type TimeOfDay, timeOfWall, type WallTime } from '../rules/wallTime';
-import { formatMoney } from './money';
+import { formatMoney, roughAmount } from './money';
 
 const DATE_LOCALES = { en: enUS, hi, bn };
 
@@ -48,6 +48,11 @@ export function createFormats(language: Language, t: TFunction) {
     time,
     moment: (wall: WallTime) => `${day(dayOfWall(wall))}, ${time(timeOfWall(wall))}`,
     money: formatMoney,
+
+    roughMoney(amount: number, currency: string): string {
+      const { figure, unit } = roughAmount(amount, currency);
+      return unit ? t(`amount.${unit}`, { figure }) : figure;
+    },
 
     /** "Today", "3 days", "4 years", "2 days ago". */
     daysLeft(days: number): string {

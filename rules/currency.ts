@@ -31,3 +31,22 @@ export function decimalsOf(currency: string): number {
   if (NO_DECIMALS.has(currency)) return 0;
   return THREE_DECIMALS.has(currency) ? 3 : 2;
 }
+
+/** Signs and words, each with the currencies that it can mean, the usual one first. */
+const MARKS: [RegExp, string[]][] = [
+  [/^₹$/, ['INR']],
+  [/^(₨|rs\.?|rupees?|रुपये|रुपए|रु[.॰]?)$/i, codes('INR NPR PKR LKR MUR')],
+  [/^(৳|tk\.?|taka)$/i, ['BDT']],
+  [/^টাকা$/, codes('BDT INR')],
+  [/^\$$/, codes('USD CAD AUD NZD SGD HKD MXN')],
+  [/^€$/, ['EUR']],
+  [/^£$/, ['GBP']],
+  [/^¥$/, codes('JPY CNY')],
+];
+
+/** The currency that a code, sign or word stands for. `likely` settles a sign that several share. */
+export function currencyNamed(mark: string, likely: string): string | undefined {
+  if (isCurrency(mark.toUpperCase())) return mark.toUpperCase();
+  const meanings = MARKS.find(([form]) => form.test(mark))?.[1];
+  return meanings?.includes(likely) ? likely : meanings?.[0];
+}

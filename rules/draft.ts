@@ -1,4 +1,4 @@
-import { plainAmount, readAmount } from './amount';
+import { amountText, readOptionalAmount } from './amount';
 import { readWholeNumber } from './digits';
 import { guessCategory } from './guessCategory';
 import { type Category, type ItemFields, itemFieldsSchema } from './item';
@@ -37,15 +37,11 @@ export function draftOf(item: ItemFields, dueDate: string): Draft {
     dueDate,
     recurrenceDays: String(item.recurrenceDays ?? USUAL_PACK_DAYS),
     interval: String(item.interval),
-    cost: item.cost === null ? '' : plainAmount(item.cost, item.currency),
+    cost: amountText(item.cost, item.currency),
   };
 }
 
 export const categoryOf = (draft: Draft): Category => draft.category ?? guessCategory(draft.title);
-
-/** An amount that may be left blank: null if it is, NaN if it cannot be read. */
-export const readOptionalAmount = (text: string, currency: string): number | null =>
-  text.trim() === '' ? null : (readAmount(text, currency) ?? NaN);
 
 export function readDraft(draft: Draft): { fields: ItemFields | null; invalid: DraftField[] } {
   const { recurrence } = draft;

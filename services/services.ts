@@ -1,16 +1,18 @@
 import type { Adapters } from './adapters';
 import { type Core, createCore } from './core';
+import { createMoney, type Money } from './money';
 import { openStore } from './storage/store';
 import { createWidget, type Widget } from './widget';
 
 export interface Services extends Core {
+  money: Money;
   widget: Widget;
 }
 
 async function build(adapters: Adapters): Promise<Services> {
   const core = createCore(await openStore(adapters, () => Promise.resolve()), adapters);
   const widget = createWidget(core, adapters.homeWidget, adapters);
-  return { ...core, widget };
+  return { ...core, money: createMoney(core.store), widget };
 }
 
 const opened = new WeakMap<Adapters, Promise<Services>>();

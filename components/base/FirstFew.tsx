@@ -7,7 +7,7 @@ const MORE = 30;
 interface Props<Entry> {
   of: readonly Entry[];
   count?: number;
-  children: (entry: Entry) => ReactNode;
+  children: (entry: Entry, index: number) => ReactNode;
 }
 
 /** The start of a list that may be long, with a link to more of it. */

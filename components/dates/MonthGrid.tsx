@@ -3,8 +3,8 @@ import Calendar from 'react-native-calendars/src/calendar';
 import type { DateData } from 'react-native-calendars/src/types';
 import { requiredContext } from '../../context/requiredContext';
 import { useWording } from '../../context/wording';
+import type { DueDay } from '../../rules/calendar';
 import { addDays, type Day, firstDayOf, type Month } from '../../rules/day';
-import type { Category } from '../../rules/item';
 import { layout } from '../base/layout';
 import { Text } from '../base/Text';
 import { DayTile } from './DayTile';
@@ -13,7 +13,7 @@ export interface GridProps {
   month: Month;
   today: Day;
   chosen: Day | null;
-  dots?: ReadonlyMap<Day, readonly Category[]>;
+  dueDays?: ReadonlyMap<Day, DueDay>;
   onChoose: (day: Day) => void;
 }
 
@@ -26,7 +26,7 @@ const FLUSH = { paddingLeft: 0, paddingRight: 0 };
 const [GridContext, useGrid] = requiredContext<GridProps>('MonthGrid');
 
 function GridDay({ date }: { date?: DateData }) {
-  const { today, chosen, dots, onChoose } = useGrid();
+  const { today, chosen, dueDays, onChoose } = useGrid();
   if (!date) return null;
   const day = date.dateString;
   return (
@@ -34,7 +34,7 @@ function GridDay({ date }: { date?: DateData }) {
       day={day}
       isToday={day === today}
       isChosen={day === chosen}
-      categories={dots?.get(day) ?? []}
+      categories={dueDays?.get(day)?.categories ?? []}
       onPress={onChoose}
     />
   );

@@ -17,7 +17,14 @@ export function RenewalHistory({ item }: { item: Item }) {
   const { t, format } = useWording();
   const { store } = useServices();
   const zone = useAdapters().clock.timeZone();
-  const { value: events, error, retry } = useLoaded(useCallback(() => store.renewalsOf(item), [store, item]));
+  const {
+    value: events,
+    error,
+    retry,
+  } = useLoaded(
+    useCallback(() => store.renewalsOf(item.id), [store, item.id]),
+    item,
+  );
 
   if (error) {
     return (

@@ -1,4 +1,4 @@
-import { bySoonest, type Item, LIMITS, type RenewalEvent } from '../../rules/item';
+import { bySoonest, LIMITS, type RenewalEvent } from '../../rules/item';
 import { initialSettings, type Settings } from '../../rules/settings';
 import type { CoreAdapters } from '../coreAdapters';
 import { createSignal, type Signal } from '../signal';
@@ -19,7 +19,7 @@ export interface Store {
   commit: (decide: (household: Household) => Change | null) => Promise<void>;
   changeSettings: (settings: Partial<Settings>) => Promise<void>;
   /** Latest first. */
-  renewalsOf: (item: Pick<Item, 'id'>) => Promise<RenewalEvent[]>;
+  renewalsOf: (itemId: string) => Promise<RenewalEvent[]>;
 }
 
 async function readHousehold(sql: SqlConnection, defaults: Settings): Promise<Household> {
@@ -61,7 +61,7 @@ export async function openStore(
     database,
     commit,
     changeSettings: (settings) => commit(() => ({ settings })),
-    renewalsOf: ({ id }) =>
+    renewalsOf: (id) =>
       database((sql) => renewalsTable.read(sql, 'WHERE itemId = ? ORDER BY at DESC, previousDue DESC', [id])),
   };
 }

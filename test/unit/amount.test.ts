@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { formatMoney } from '../../i18n/money';
-import { MAX_AMOUNT, plainAmount, readAmount } from '../../rules/amount';
+import { amountText, MAX_AMOUNT, readAmount } from '../../rules/amount';
 
 test.each([
   ['1,25,000', 125000],
@@ -19,7 +19,7 @@ test.each([
   expect(readAmount(text, 'INR')).toBe(Math.round(amount * 100));
 });
 
-test.each(['1,2,3', '-5', '5k', '2 lakh', '1.250', '1e3', '₹', '.', '99999999999'])(
+test.each(['1,2,3', '-5', '5k', '$5', '(5)', '2 lakh', '1.250', '1e3', '₹', '.', '99999999999'])(
   '%s is not an amount in rupees',
   (text) => {
     expect(readAmount(text, 'INR')).toBeNull();
@@ -42,7 +42,7 @@ test('whatever the app prints, it reads back', () => {
       fc.integer({ min: 0, max: MAX_AMOUNT }),
       fc.constantFrom('INR', 'USD', 'JPY', 'KWD'),
       (amount, currency) => {
-        expect(readAmount(plainAmount(amount, currency), currency)).toBe(amount);
+        expect(readAmount(amountText(amount, currency), currency)).toBe(amount);
         expect(readAmount(formatMoney(amount, currency), currency)).toBe(amount);
       },
     ),

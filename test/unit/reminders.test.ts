@@ -131,7 +131,7 @@ test('an automatic item left for months has rolled on, logged each renewal and r
   await start(phone);
   const { stored, store } = await start(phone);
   expect(stored()[0].dueDate).toBe('2027-09-05');
-  expect(await store.renewalsOf(stored()[0])).toMatchObject(
+  expect(await store.renewalsOf(stored()[0].id)).toMatchObject(
     ['08', '07', '06'].map((month) => ({ previousDue: `2027-${month}-05`, cost: 64900 })),
   );
 });

@@ -46,7 +46,7 @@ test('changing a price never rewrites history', async () => {
   await items.renew(stored()[0]);
   await items.edit(stored()[0].id, { cost: 200, currency: 'USD' });
   await items.undoRenewal();
-  expect(await store.renewalsOf(stored()[0])).toMatchObject([{ cost: 100, currency: 'INR' }]);
+  expect(await store.renewalsOf(stored()[0].id)).toMatchObject([{ cost: 100, currency: 'INR' }]);
 });
 
 test('deleting an item deletes its history', async () => {

@@ -1,0 +1,41 @@
+import { memo, useCallback } from 'react';
+import { Page } from '../components/base/Page';
+import { TabScreen } from '../components/base/TabScreen';
+import { WarningRow } from '../components/base/WarningRow';
+import { ItemCounts } from '../components/money/ItemCounts';
+import { SpendingCards } from '../components/money/SpendingCards';
+import { useServices } from '../context/services';
+import { useWording } from '../context/wording';
+import { useFocusedItems } from '../hooks/useFocusedItems';
+import { useLoaded } from '../hooks/useLoaded';
+import { useToday } from '../hooks/useToday';
+import { monthOf } from '../rules/day';
+import type { Item } from '../rules/item';
+
+const MoneyPage = memo(function MoneyPage({ items }: { items: readonly Item[] }) {
+  const { t } = useWording();
+  const { money } = useServices();
+  const thisMonth = monthOf(useToday());
+  const load = useCallback(() => money.recordsFrom(thisMonth), [money, thisMonth]);
+  const { value: records, error, retry } = useLoaded(load, items);
+
+  return (
+    <TabScreen title={t('tabs.Money')}>
+      <Page>
+        {error !== undefined && (
+          <WarningRow
+            glyph="history"
+            text={t('detail.historyFailed')}
+            fix={{ label: t('common.tryAgain'), onPress: retry }}
+          />
+        )}
+        {records && <SpendingCards {...records} thisMonth={thisMonth} />}
+        {records && items.length > 0 && <ItemCounts items={items} />}
+      </Page>
+    </TabScreen>
+  );
+});
+
+export function MoneyScreen() {
+  return <MoneyPage items={useFocusedItems()} />;
+}

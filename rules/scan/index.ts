@@ -1,26 +1,23 @@
-import { parse } from 'date-fns/parse';
-import { bn } from 'date-fns/locale/bn';
-import { enUS } from 'date-fns/locale/en-US';
-import { hi } from 'date-fns/locale/hi';
-import { type Day, dayFromParts } from '../day';
-import { westernDigits } from '../digits';
+import type { Day } from '../day';
+import { chooseDate, distinctDates } from './choose';
+import { findSightings } from './find';
+import { labelDates } from './label';
+import { workedOutExpiries } from './lengths';
+import { normalise } from './normalise';
+import { settleOrder } from './order';
+import { relateDates } from './relate';
+import { siftDates } from './sift';
+import type { FoundDate } from './types';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export { readTypedDate } from './typed';
+export type { DateLabel, DateOrder, FoundDate } from './types';
 
-/** The one date that a typed field or a spreadsheet cell holds, or null. */
-export function readTypedDate(text: string, order: DateOrder = 'dayFirst'): Day | null {
-  const words = westernDigits(text)
-    .replace(/अक्टू\S*/, '10')
-    .trim()
-    .replace(/[\s/.,-]+/g, ' ');
-  const numeric = order === 'dayFirst' ? ['d M', 'M d'] : ['M d', 'd M'];
-  const patterns = [...numeric, 'd MMMM', 'MMMM d'].flatMap((start) => [`${start} yy`, `${start} yyyy`]);
-  for (const locale of [enUS, hi, bn]) {
-    for (const pattern of [...patterns, 'yyyy M d']) {
-      const date = parse(words, pattern, new Date(2050, 0), { locale });
-      const day = dayFromParts(date.getFullYear(), date.getMonth() + 1, date.getDate());
-      if (day) return day;
-    }
-  }
-  return null;
+/** Every date in a recognised text, each once with what the paper calls it, and the one to preselect. */
+export function findDates(recognised: string, today: Day): { dates: FoundDate[]; chosen: Day | null } {
+  const text = normalise(recognised);
+  const sightings = siftDates(text, findSightings(text), today);
+  const labelled = labelDates(text, settleOrder(text, sightings, today), today);
+  const printed = relateDates(text, labelled, today);
+  const dates = distinctDates([...printed, ...workedOutExpiries(text, printed, today)]);
+  return { dates, chosen: chooseDate(dates, today) };
 }

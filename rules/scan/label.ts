@@ -1,0 +1,81 @@
+import type { Day } from '../day';
+import { type Caption, captionsBetween, touches } from './captions';
+import type { DateLabel, PrintedDate } from './types';
+import { LEADING_WORDS, TRAILING_WORDS } from './vocabulary';
+
+// Distances, in characters.
+const HEADER_REACH = 120;
+const CAPTION_REACH = 40;
+const WORD_REACH = 20;
+
+const ALWAYS_PAST: DateLabel[] = ['made', 'issued', 'born', 'billed'];
+
+/** Dates with no caption between them, and the captions that come before the first. */
+interface Row {
+  /** Where the date before this row ends. */
+  from: number;
+  captions: Caption[];
+  dates: [PrintedDate, ...PrintedDate[]];
+}
+
+const linesBetween = (text: string, from: number, to: number): number =>
+  text.slice(from, to).split('\n').length - 1;
+
+function rowsOf(text: string, dates: PrintedDate[]): Row[] {
+  const rows: Row[] = [];
+  let from = 0;
+  for (const date of dates) {
+    const captions = captionsBetween(text, Math.max(from, date.start - HEADER_REACH), date.start);
+    const row = rows[rows.length - 1];
+    if (row && captions.length === 0 && date.start - from <= CAPTION_REACH) row.dates.push(date);
+    else rows.push({ from, captions, dates: [date] });
+    from = date.end;
+  }
+  return rows;
+}
+
+/** One label for each date, where the captions are a header row or a column of their own. */
+function headerLabels(text: string, { captions, dates }: Row): DateLabel[] | null {
+  const header = captions.slice(-dates.length);
+  const [first, last] = [header[0], header[dates.length - 1]];
+  if (!first || !last || first === last) return null;
+  const sharesLineWithDate = (caption: Caption) => linesBetween(text, caption.end, dates[0].start) === 0;
+  const isLifespan = ALWAYS_PAST.includes(first.label) && last.label === 'expiry';
+  if (sharesLineWithDate(last) && !sharesLineWithDate(first) && !isLifespan) return null;
+  return header.map(({ label }) => label);
+}
+
+/** The label of a row's first date, from its own line or just above. */
+function nearestLabel(text: string, { from, captions, dates: [date] }: Row, today: Day): DateLabel {
+  const near = captions.filter(({ end }) => date.start - end <= CAPTION_REACH);
+  const last = near[near.length - 1];
+  const named = near.filter(({ label }) => label !== 'unlabelled').pop();
+  if (!named || !last || linesBetween(text, named.end, last.end) > 0) return 'unlabelled';
+
+  const linesAbove = linesBetween(text, named.end, date.start);
+  const trailsEarlierDate = linesAbove > 0 && from > 0 && linesBetween(text, from, named.start) === 0;
+  if (touches(text, named, date) && !trailsEarlierDate) return named.label;
+
+  const isFuture = date.date !== null && date.date > today;
+  return linesAbove > 1 || (isFuture && ALWAYS_PAST.includes(named.label)) ? 'unlabelled' : named.label;
+}
+
+function labelFromSmallWords(text: string, { start, end }: PrintedDate): DateLabel {
+  const before = text.slice(Math.max(0, start - WORD_REACH), start);
+  const after = text.slice(end, end + WORD_REACH);
+  const found =
+    TRAILING_WORDS.find(([, words]) => words.test(after)) ??
+    LEADING_WORDS.find(([, words]) => words.test(before));
+  return found?.[0] ?? 'unlabelled';
+}
+
+/** Gives each date the label that the words around it do. */
+export function labelDates(text: string, dates: PrintedDate[], today: Day): PrintedDate[] {
+  return rowsOf(text, dates).flatMap((row) => {
+    const labels = headerLabels(text, row) ?? [nearestLabel(text, row, today)];
+    return row.dates.map((date, column) => {
+      const label = date.shape.label ?? labels[column] ?? 'unlabelled';
+      return { ...date, label: label === 'unlabelled' ? labelFromSmallWords(text, date) : label };
+    });
+  });
+}

@@ -1,0 +1,68 @@
+import { MONTH_MARK } from './months';
+import { anyOf, raw } from './patterns';
+
+const DIGIT_FOR: Record<string, string> = {
+  O: '0',
+  Q: '0',
+  I: '1',
+  L: '1',
+  '|': '1',
+  Z: '2',
+  S: '5',
+  B: '8',
+};
+const LOOKALIKES = Object.keys(DIGIT_FOR).join('');
+const LOOKALIKE = new RegExp(`[${LOOKALIKES}]`, 'g');
+
+export const digitsFor = (text: string): string =>
+  text.replace(LOOKALIKE, (letter) => DIGIT_FOR[letter] ?? letter);
+
+export const DIGIT_LIKE = raw`[\d${LOOKALIKES}]`;
+const PAIR = `[0-3OQIL|Z]${DIGIT_LIKE}`;
+const PART = anyOf(PAIR, raw`\d`);
+// Of the letters that end a word, only O may open a date: TILL5/08 is the 5th.
+const FIRST_PART = anyOf(`(?<![A-Z])${PAIR}`, raw`[0-3]${DIGIT_LIKE}`, raw`O?\d`);
+const LAST_DIGIT = raw`(?:\d|${DIGIT_LIKE}(?![A-Z\d]))`;
+const FULL_YEAR = `[2Z][0OQ]${DIGIT_LIKE}${LAST_DIGIT}`;
+const YEAR = anyOf(FULL_YEAR, `[1-4Z]${LAST_DIGIT}`);
+const MARK = ' ?[/.-] ?';
+const BY_NAME = '[ /.,-]{0,2}';
+
+/** Letters become digits only inside something that already has a date's outline. */
+const DATE_OUTLINE = new RegExp(
+  raw`(?=${DIGIT_LIKE}|${MONTH_MARK})` +
+    anyOf(
+      raw`(?<!\d)${FULL_YEAR}${MARK}${PART}${MARK}[0-3OIL]${LAST_DIGIT}`,
+      raw`(?<!\d)${FIRST_PART}${anyOf(`${MARK}${PART}${MARK}${YEAR}`, `${BY_NAME}${MONTH_MARK}${BY_NAME}${YEAR}`, `${MARK}${FULL_YEAR}`, `/${YEAR}`)}`,
+      `${MONTH_MARK}${BY_NAME}${anyOf(`${PART}${BY_NAME}${FULL_YEAR}`, YEAR)}`,
+    ),
+  'g',
+);
+
+const NUMBER_ENDS = raw`(?![\d:]|[.,/-]\d)`;
+const BEFORE_YEAR = anyOf(raw`\d[/.-]`, `${MONTH_MARK}${BY_NAME}`);
+const spaceBetween = (before: string, after: string): string => `(?<=${before} )(?=${after})`;
+
+const STRAY_SPACE = new RegExp(
+  raw`(\d) (?=\d)` +
+    anyOf(
+      spaceBetween(`${BEFORE_YEAR}2`, raw`0[2-4]\d${NUMBER_ENDS}`),
+      spaceBetween(
+        raw`(?:\d[/.-]|\d${BY_NAME}${MONTH_MARK}${BY_NAME}|${MONTH_MARK}\.)20`,
+        raw`[23]\d${NUMBER_ENDS}`,
+      ),
+      spaceBetween(`${BEFORE_YEAR}20[2-4]`, raw`\d${NUMBER_ENDS}`),
+      spaceBetween(raw`\d[/.-][01]`, raw`\d[/.-]20\d\d`),
+      spaceBetween(raw`(?<![\d,]|\d\.)0`, raw`[1-9][/.-](?:\d\d[/.-])?20\d\d`),
+      // A month with a leading zero means that the day has two digits too.
+      spaceBetween(raw`(?<![\d,]|\d\.)[1-3]`, raw`\d[/.-]0\d[/.-]20\d\d`),
+    ),
+  'g',
+);
+
+/** Undoes what recognisers do to digits: letters in their place, and spaces between them. */
+export function repairSlips(text: string): string {
+  return text
+    .replace(DATE_OUTLINE, (outline) => (/\d/.test(outline) ? digitsFor(outline) : outline))
+    .replace(STRAY_SPACE, '$1');
+}

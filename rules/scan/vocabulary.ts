@@ -1,0 +1,246 @@
+import { anyOf, raw, wholeWord } from './patterns';
+import type { DateLabel } from './types';
+
+// In these lists a space stands for any short gap or none, since recognisers lose and add them.
+
+/** With the ways that recognisers misread it. */
+export const DATE_WORD = anyOf('DA[TLI1]ED?', 'DT', 'तिथि', 'तारीख', 'दिनांक', 'তারিখ');
+export const UNTIL = anyOf('TILL?', 'UNTILL?', 'UP T[O0]', 'THRU', 'THROUGH');
+const BY = anyOf('BY', '(?:ON OR )?BEFORE', UNTIL);
+const NOT_THE_MAKER = `(?! ${anyOf('BY', 'L[I1]', 'L N', 'IN', 'AT', 'FOR', 'UNIT', 'AND MA', '& M')})`;
+const PAST = anyOf('PREV(?:IOUS)?', 'EXPIRING POLICY', 'LAST(?! DA| DT)');
+
+/** Where two lists match at the same place, the earlier one wins. */
+export const ENGLISH_LABELS: [DateLabel, string[]][] = [
+  [
+    'discount',
+    [
+      `${anyOf('DISCOUNT', 'REBATE', 'INCENTIVE')}(?: ${anyOf('IF', 'PAID', 'VALID', 'AVAILABLE')}){0,2} ${anyOf(DATE_WORD, BY)}`,
+      '(?:PROMPT|EARLY) (?:PAY(?:MENT)?|BIRD)(?: DUE)?',
+      `IF PAID ${BY}`,
+      'WITH (?:REBATE|DISCOUNT)',
+    ],
+  ],
+  [
+    'other',
+    [
+      `${PAST}(?: ${anyOf('POLICY', 'BILL', 'PAYMENT', 'PAID', 'SERVICED?', 'DUE', 'EXPIRY', 'RENEW(?:AL|ED)', 'PERIOD', 'RECHARGE')}){1,3}`,
+      '(?:BILL(?:ING)?|STATEMENT|USAGE|CONSUMPTION) (?:PERIOD|MONTH|CYCLE)(?: FROM)?',
+      'MONTH OF(?! M| EX| P)',
+      'READING',
+      'DISCONNECTION',
+      `DISC ${DATE_WORD}`,
+      `(?:CONNECTION|SUPPLY) ${DATE_WORD}`,
+      '(?:PAID|PAYABLE|PAY) AFTER(?! DUE)',
+      'ARREARS',
+      'DELIVER(?:Y|ED)',
+      'DISPATCH(?:ED)?',
+      'SHIPPED',
+      'PRINTED',
+      `PRINT ${DATE_WORD}`,
+      'FREE SERVICE(?: DUE)?',
+      wholeWord('AS O[NF]'),
+    ],
+  ],
+  [
+    'starts',
+    [
+      `${anyOf('VALID(?:ITY)?', 'EFFECTIVE')} FROM`,
+      'EFFECTIVE',
+      'COMMENC(?:EMENT|ING|ES)',
+      'INCEPTION',
+      'ACTIVAT(?:ED|ION)',
+      'INSTALL(?:ED|ATION)',
+      'JOIN(?:ED|ING)',
+      wholeWord('START(?:S|ED|ING)?', 'FROM', 'SINCE', 'W E F'),
+    ],
+  ],
+  [
+    'due',
+    [
+      `DUE ${anyOf(DATE_WORD, 'ON', 'BY')}`,
+      `${wholeWord('DUE')}(?! TO)`,
+      `${anyOf('PAY(?:ABLE|MENT)?', 'BE PAID', 'RENEW', 'RECHARGE', 'RETURN', 'REFILL')} ${BY}`,
+      'PAYABLE ON',
+      'ON OR BEFORE',
+      `LAST ${anyOf(DATE_WORD, 'DAY')}`,
+      'DEADLINE',
+      'RENEW(?:S|AL)',
+      `NEXT ${anyOf('BILL(?:ING)?', 'PAYMENT', 'PREMIUM', 'INSTALL?MENT', 'EMI', 'SERVICE', 'DOSE', 'TEST', 'CHARGE', 'RECHARGE', 'REFILL', 'VISIT')}`,
+    ],
+  ],
+  [
+    'expiry',
+    [
+      'E?XP[I1L]R(?:ATION|ING|E[SD]?|Y)?',
+      'E?XP(?![EOLR][A-Z])',
+      'BEST (?:BEFORE|BY)(?: END)?',
+      'BEFORE END',
+      '(?:USED?|SELL|CONSUME) (?:BY|BEFORE)',
+      'VA[L1I][I1L]D(?:ITY)?(?! FOR| ONLY| AT)',
+      'MATUR(?:ITY|ES)',
+      `GOOD ${UNTIL}`,
+      wholeWord('BB[ED]?', 'E[KY]P', 'EX[FR]?', 'ENDS?', 'ENDING', 'D O E', 'MHD'),
+    ],
+  ],
+  [
+    'made',
+    [
+      `${anyOf('MF[GD6]', 'PK[DG]', 'MANUFACTUR(?:ED|ING|E(?![DR]))', 'PACK(?:ED|ING|AGING|AGED)', 'PRODUC(?:ED|TION)')}${NOT_THE_MAKER}`,
+      `(?:PACK|PROD|MF) ${DATE_WORD}`,
+      'MADE ON',
+      wholeWord('PROD?', 'PRD', 'PD', '[AHN]?FG', '[HN]FD', 'M[EP][GD]', 'D O M'),
+    ],
+  ],
+  ['born', ['BIRTH', wholeWord('BORN', 'D [O0] B')]],
+  [
+    'issued',
+    [
+      '[I1L]SSUED?(?!D? BY)',
+      'REGISTRATION(?! N)',
+      'REGISTERED ON',
+      `(?:REG[DN]?|TEST) ${DATE_WORD}`,
+      'TESTED',
+      `${wholeWord('REGN', 'D O I', 'ISS')}(?! N)`,
+    ],
+  ],
+  [
+    'billed',
+    [
+      `${anyOf('BILL(?:ING)?', 'INV(?:OICE)?', 'RECEIPT', 'STATEMENT', 'ORDER', 'SALE', 'TRANSACTION', 'TXN')} ${DATE_WORD}`,
+      `OF ${anyOf('BILL', 'INVOICE', 'SALE', 'RECEIPT')}`,
+      'PURCHASED?',
+      'BILLED(?! TO)',
+      'BOUGHT',
+      '(?:PAID|RECHARGED|ORDERED) ON',
+      `${wholeWord('SOLD', 'D O P')}(?! BY| TO| ARE)`,
+    ],
+  ],
+];
+
+export const HINDI_AND_BENGALI_LABELS: [DateLabel, string[]][] = [
+  ['discount', ['छूट(?: की)?(?: अंतिम| देय)?', '(?:ছাড|রিবেট)(?:ের)?(?: শেষ)?']],
+  ['other', ['रीडिंग', 'वाचन', 'विच्छेदन?', 'बिल (?:माह|अवधि)', 'রিডিং', 'বিচ্ছিন্ন', 'বিল(?:ের)? মাস']],
+  ['starts', ['प्रारंभ', 'प्रारम्भ', 'आरंभ', 'आरम्भ', 'शुरू', 'प्रभावी', 'শুরুর?', 'আরম্ভ', 'কার্যকর']],
+  [
+    'expiry',
+    [
+      'समाप्ति?',
+      'वैध(?:ता)?',
+      'मान्य',
+      'एक्सपायरी',
+      'अवसान',
+      'परिपक्वता',
+      'मियाद',
+      'মেযাদ(?: ?(?:উত্তীর্ণ|োত্তীর্ণ|শেষ)(?:ের)?)?',
+      'উত্তীর্ণ',
+      'বৈধ(?:তা)?',
+    ],
+  ],
+  [
+    'due',
+    [
+      'देय',
+      'अंतिम',
+      'अन्तिम',
+      'नियत',
+      'नवी(?:नी)?करण',
+      'अगल[ाी]',
+      'শেষ (?:তারিখ|দিন)',
+      'পরিশোধের',
+      'প্রদেয',
+      'নির্ধারিত',
+      'নবাযন',
+      'নবীকরণ',
+      'পরবর্তী',
+    ],
+  ],
+  ['made', ['निर्माण', 'निर्मित', 'उत्पादन', 'पैकिंग', 'উৎপাদন(?:ের)?', 'প্রস্তুত', 'তৈরির?', 'প্যাকিং']],
+  ['born', ['जन्म', 'জন্ম']],
+  ['issued', ['जारी', 'निर्गम', 'निर्गत', 'पंजीकरण', 'ইস্যুর?', 'প্রদানের', 'নিবন্ধন']],
+  [
+    'billed',
+    [
+      `(?:बिल|चालान|रसीद)(?: की)? ${DATE_WORD}`,
+      'खरीद',
+      'क्रय',
+      `(?:বিল|চালান)(?:ের)? ${DATE_WORD}`,
+      'ক্রয(?:ের)?',
+      'কেনার',
+    ],
+  ],
+];
+
+/** Words too common to mean anything unless the date comes straight after them. */
+export const LEADING_WORDS: [DateLabel, RegExp][] = [
+  ['expiry', new RegExp(raw`${anyOf(UNTIL, raw`\bTO`, raw`\bE(?= ?[:.])`)}(?: DATE)?[\s.:-]{0,4}$`)],
+  ['due', /BEFORE[\s.:-]{0,4}$/],
+  ['made', /(?:^|\s)[MP] ?:\s?$/],
+];
+
+/** Hindi and Bengali put "until", "by" and "from" after the date. */
+export const TRAILING_WORDS: [DateLabel, RegExp][] = [
+  ['due', /^ ?(?:से (?:पहले|पूर्व)|तक (?:भुगतान|जमा)|को देय|(?:তারিখের|-?এর) (?:মধ্যে|আগে))/],
+  ['expiry', /^ ?(?:तक|को समाप्त|(?:তারিখ |ইং )?পর্যন্ত)/],
+  ['starts', /^ ?(?:से|থেকে|হতে)(?:\s|$)/],
+];
+
+/** What comes before a number that only looks like a date. */
+export const NUMBER_NAME = anyOf(
+  wholeWord(
+    'N[O0]S?',
+    'NUMBER',
+    'B ?NO?',
+    'BATCH',
+    'LOT',
+    'LIC',
+    'LICEN[CS]E',
+    'ID',
+    'REF',
+    'CODE',
+    'SERIAL',
+    'S/?N',
+    'MODEL',
+    'A/C',
+    'GST(?:IN)?',
+    'TEL',
+    'PH',
+    'PHONE',
+    'FAX',
+    'MOB(?:ILE)?',
+    'CALL',
+    'HELPLINE',
+    'PLOT',
+    'FLAT',
+    'DOOR',
+    'HOUSE',
+    'SHOP',
+    'UNIT',
+    'BLOCK',
+    'SECTOR',
+    'ROAD',
+    'STREET',
+    'PIN',
+    'RS',
+    'INR',
+    'TK',
+    'MRP',
+    'PRICE',
+    'V',
+    'VER(?:SION)?',
+    'RULE',
+    'SECTION',
+    'SIZE',
+    'RATIO',
+    'NPK',
+  ),
+  '[#₹৳$]',
+  'संख्या',
+  'नंबर',
+  'क्रमांक',
+  'नं',
+  'फोन',
+  'নং',
+  'নম্বর',
+  'ফোন',
+);

@@ -17,8 +17,8 @@ export const LIMITS = {
   interval: 99,
 } as const;
 
-// SQLite's drivers cut text at a NUL.
-const text = z.string().overwrite((value) => value.replaceAll('\0', ''));
+// SQLite's drivers cut text at a NUL, and one kind of line end keeps exports reversible.
+const text = z.string().overwrite((value) => value.replaceAll('\0', '').replace(/\r\n?/g, '\n'));
 const atMost = (limit: number) => (value: string) => value.length <= limit || [...value].length <= limit;
 const id = z.string().regex(/^[\w-]{1,64}$/);
 const day = z.iso.date().refine((value) => value >= String(FIRST_YEAR));

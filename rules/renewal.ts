@@ -85,3 +85,12 @@ export function rollForward(item: Item, today: Day): Renewal {
     events: passed.map((due, index) => eventOf(item, due, dateAfterPeriods(item, index + 1), item.cost)),
   };
 }
+
+/** The renewals, besides choosing a date, that would each end on a different one. */
+export function waysToRenew(item: Item, today: Day): NextDue[] {
+  const ways: NextDue[] = [{ kind: 'onePeriod' }];
+  if (item.recurrence === 'none') return ways;
+  if (item.dueDate !== today) ways.push({ kind: 'fromToday' });
+  if (periodsUntil(item, today) > 1) ways.push({ kind: 'skipMissed' });
+  return ways;
+}

@@ -8,9 +8,9 @@ export type TimeOfDay = string;
 export type WallTime = number;
 
 export const MINUTES_A_DAY = 1440;
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 
-const minutesOf = memoize((time: TimeOfDay) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3)));
+export const minutesOf = memoize((time: TimeOfDay) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3)));
 export const wallTime = (day: Day, time: TimeOfDay): WallTime =>
   dayNumber(day) * MINUTES_A_DAY + minutesOf(time);
 export const dayOfWall = (wall: WallTime): Day => dayFromNumber(Math.floor(wall / MINUTES_A_DAY));

@@ -2,9 +2,9 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { Root } from './app/Root';
-import { createDeviceAdapters } from './device/adapters';
-
-const adapters = createDeviceAdapters();
+import { adapters } from './device/adapters';
+import { registerWidgetTask } from './device/homeWidget';
 
 preventAutoHideAsync().catch(adapters.system.logError);
 registerRootComponent(() => createElement(Root, { adapters }));
+registerWidgetTask(adapters);

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Button } from '../components/base/Button';
 import { ButtonRow } from '../components/base/ButtonRow';
+import { Link } from '../components/base/Link';
 import { Page } from '../components/base/Page';
 import { StackScreen } from '../components/base/StackScreen';
 import { DeleteButton } from '../components/items/DeleteButton';
@@ -60,6 +61,10 @@ function Detail({ item }: { item: Item }) {
               onPress={() => moveOn(() => items.setStatus(id, 'active'))}
             />
           )}
+          {isActive && <Link label={t('renew.title')} onPress={() => navigation.navigate('Renew', { id })} />}
+          {item.status === 'done' && (
+            <Link label={t('detail.addNext')} onPress={() => navigation.navigate('Editor', { copyOf: id })} />
+          )}
         </ItemHero>
         <ItemFacts item={item} today={today} />
         <ButtonRow
@@ -69,6 +74,12 @@ function Detail({ item }: { item: Item }) {
               glyph: 'edit',
               label: t('detail.edit'),
               onPress: () => navigation.navigate('Editor', { id }),
+            },
+            {
+              kind: 'outlined',
+              glyph: 'content-copy',
+              label: t('detail.duplicate'),
+              onPress: () => navigation.navigate('Editor', { copyOf: id, dueDate: item.dueDate }),
             },
             item.status !== 'archived' && {
               kind: 'outlined',

@@ -14,6 +14,7 @@ import { useTask } from '../hooks/useTask';
 import { blankDraft, differences, draftOf, readDraft } from '../rules/draft';
 import type { ItemFields } from '../rules/item';
 import type { ScreenProps } from './routes';
+import { useScannedDate } from './useScannedDate';
 
 export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
   const { id, copyOf, dueDate } = route.params ?? {};
@@ -31,6 +32,8 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
     const dateText = day ? format.day(day) : '';
     return source ? draftOf(source, dateText) : blankDraft(store.household.get().settings, dateText);
   });
+
+  const scan = useScannedDate((text) => form.change({ dueDate: text }));
 
   const isFinished = isSaved || (id !== undefined && !edited);
   const shouldLeave = useIsFocused() && isFinished;
@@ -61,7 +64,7 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
       title={t(id ? 'editor.editTitle' : 'editor.newTitle')}
       footer={<Button label={t('common.save')} onPress={save} />}
     >
-      <ItemForm ref={formView} form={form}>
+      <ItemForm ref={formView} form={form} onScan={scan}>
         {edited && <DeleteButton item={edited} />}
       </ItemForm>
       <LeaveGuard hasChanges={form.isChanged && !isFinished} />

@@ -7,6 +7,7 @@ import { layout } from '../components/base/layout';
 import { Page } from '../components/base/Page';
 import { TabScreen } from '../components/base/TabScreen';
 import { CalendarAndBell } from '../components/drawings/CalendarAndBell';
+import { BackupNudge } from '../components/files/BackupNudge';
 import { ItemFilters } from '../components/items/ItemFilters';
 import { NextUpHero } from '../components/items/ItemHero';
 import { ItemList } from '../components/items/ItemList';
@@ -43,6 +44,7 @@ function HomeList({ items, onAdd }: { items: readonly Item[]; onAdd: () => void 
           <View style={layout.stack}>
             <ReminderWarning />
             {!isFiltered && <AwayNote onOpen={openItem} />}
+            {!isFiltered && <BackupNudge />}
             {next && <NextUpHero item={next} today={today} onOpen={openItem} />}
             <ItemFilters filter={filter} onChange={setFilter} />
           </View>

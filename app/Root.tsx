@@ -6,30 +6,33 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { DialogLayer } from '../components/base/DialogLayer';
 import { FirstSavePrompts } from '../components/reminders/FirstSavePrompts';
 import { FONTS } from '../constants/fonts';
-import { AdaptersContext, useAdapters } from '../context/adapters';
+import { AdaptersContext, type ScreenAdapters, useAdapters } from '../context/adapters';
 import { PaletteProvider } from '../context/palette';
 import { ServicesContext } from '../context/services';
 import { WordingProvider } from '../context/wording';
 import { useLoaded } from '../hooks/useLoaded';
 import { useSignal } from '../hooks/useSignal';
 import { languageToSpeak } from '../rules/settings';
-import type { Adapters } from '../services/adapters';
 import { openServices, type Services } from '../services/services';
 import { NewerDatabaseError } from '../services/storage/migrations';
 import { CrashBoundary } from './CrashBoundary';
 import { FailureScreen } from './FailureScreen';
+import { LockGate } from './LockGate';
 import { Navigator } from './Navigator';
 
 function Running({ services }: { services: Services }) {
+  useEffect(() => services.lock.guard(), [services]);
   useEffect(() => services.keepCurrent(), [services]);
   return (
     <ServicesContext value={services}>
       <WordingProvider language={useSignal(services.language)}>
         <CrashBoundary>
-          <DialogLayer>
-            <Navigator />
-            <FirstSavePrompts />
-          </DialogLayer>
+          <LockGate key={useSignal(services.eraser.erasures)}>
+            <DialogLayer>
+              <Navigator />
+              <FirstSavePrompts />
+            </DialogLayer>
+          </LockGate>
         </CrashBoundary>
       </WordingProvider>
     </ServicesContext>
@@ -58,7 +61,7 @@ function Starting() {
   );
 }
 
-export function Root({ adapters }: { adapters: Adapters }) {
+export function Root({ adapters }: { adapters: ScreenAdapters }) {
   return (
     <AdaptersContext value={adapters}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

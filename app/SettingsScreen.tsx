@@ -1,7 +1,9 @@
 import { Page } from '../components/base/Page';
 import { TabScreen } from '../components/base/TabScreen';
+import { DataSettings } from '../components/settings/DataSettings';
 import { LanguageSettings } from '../components/settings/LanguageSettings';
 import { ReminderSettings } from '../components/settings/ReminderSettings';
+import { SecuritySettings } from '../components/settings/SecuritySettings';
 import { useWording } from '../context/wording';
 
 export function SettingsScreen() {
@@ -11,6 +13,8 @@ export function SettingsScreen() {
       <Page>
         <LanguageSettings />
         <ReminderSettings />
+        <SecuritySettings />
+        <DataSettings />
       </Page>
     </TabScreen>
   );

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Day } from '../rules/day';
+import type { PickedBackup } from '../services/backup/backups';
+import type { PickedSheet } from '../services/exchange';
 
 export type TabRoutes = {
   Home: undefined;
@@ -9,14 +11,28 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
+/** The screens that Scan can hand a date back to. */
+export type ScanningRoute = 'Editor' | 'Renew';
+
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** `id` edits that item; `copyOf` starts a new one from it. */
-  Editor: { id?: string; copyOf?: string; dueDate?: Day } | undefined;
+  Editor: { id?: string; copyOf?: string; dueDate?: Day; scanned?: Day } | undefined;
   Detail: { id: string };
+  Renew: { id?: string; scanned?: Day };
+  Scan: { returnTo: ScanningRoute };
+  ReminderCheck: undefined;
+  Pin: { task: 'set' | 'change' | 'remove' };
+  Privacy: undefined;
+  Backup: undefined;
+  Restore: { picked: PickedBackup };
+  Import: { picked: PickedSheet };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export const goHome = (navigation: Pick<ScreenProps<'Tabs'>['navigation'], 'popTo'>) =>
+  navigation.popTo('Tabs', { screen: 'Home' });
 
 declare global {
   // React Navigation's own way to type `useNavigation`.

@@ -2,26 +2,53 @@ import { useEffect } from 'react';
 import { useAdapters } from '../context/adapters';
 import { useAttempt } from '../context/attempt';
 import { useServices } from '../context/services';
-import type { ScreenProps } from './routes';
+import { itemIdIn } from '../rules/links';
+import { goHome, type ScreenProps } from './routes';
 
-/** Takes the user to the item whose notification they tapped, after doing what its button said. */
+interface Arrival {
+  itemId: string | undefined;
+  /** What a notification's button asked for. */
+  act?: () => Promise<void>;
+}
+
+/** Takes the user to the item whose notification, widget row or link they tapped, once the app is unlocked. */
 export function useArrivals(navigation: ScreenProps<'Tabs'>['navigation']) {
-  const { scheduler } = useAdapters();
-  const { store, items } = useServices();
+  const { scheduler, onLink } = useAdapters();
+  const { store, items, lock } = useServices();
   const attempt = useAttempt();
 
   useEffect(() => {
+    const waiting: Arrival[] = [];
+
     function show(id: string | undefined) {
-      // Detail opens on top of whatever is there, so that a half-typed item survives.
-      if (id && store.household.get().items.some((item) => item.id === id))
-        navigation.navigate('Detail', { id });
-      else navigation.popTo('Tabs', { screen: 'Home' });
+      const item = store.household.get().items.find((each) => each.id === id);
+      // An open editor stays under Detail, so that a half-typed item survives.
+      if (!item || !navigation.getState().routes.some(({ name }) => name === 'Editor')) goHome(navigation);
+      if (item) navigation.navigate('Detail', { id: item.id });
     }
 
-    return scheduler.onResponse(async ({ action, subject }) => {
-      if (subject && action !== 'open')
-        await attempt(() => items[action]({ id: subject.itemId, dueDate: subject.dueDate }));
-      show(subject?.itemId);
-    });
-  }, [attempt, items, navigation, scheduler, store]);
+    async function admit(...arrivals: Arrival[]) {
+      waiting.push(...arrivals);
+      if (lock.gate.get() !== 'open') return;
+      for (const { itemId: id, act } of waiting.splice(0)) {
+        if (act) await attempt(act);
+        show(id);
+      }
+    }
+
+    const subscriptions = [
+      lock.gate.subscribe(admit),
+      onLink((link) => admit({ itemId: itemIdIn(link) })),
+      scheduler.onResponse(({ action, subject }) =>
+        admit({
+          itemId: subject?.itemId,
+          act:
+            subject && action !== 'open'
+              ? () => items[action]({ id: subject.itemId, dueDate: subject.dueDate })
+              : undefined,
+        }),
+      ),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [attempt, items, lock, navigation, onLink, scheduler, store]);
 }

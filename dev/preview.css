@@ -171,3 +171,25 @@
 .pending time {
   margin-right: 8px;
 }
+
+.viewfinder,
+.viewfinder img {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  object-fit: contain;
+}
+.viewfinder button {
+  position: absolute;
+  bottom: 8px;
+  left: 50%;
+  translate: -50%;
+  padding: 6px 12px;
+  border: 0;
+  border-radius: 999px;
+  background: var(--card);
+  color: var(--strong);
+  font: inherit;
+  white-space: nowrap;
+  cursor: pointer;
+}

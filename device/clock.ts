@@ -5,6 +5,7 @@ const LONGEST_NAP_MS = 60_000;
 
 export const clock: Clock = {
   now: () => Date.now(),
+  steady: () => Math.floor(performance.now()),
   timeZone: () => getCalendars()[0].timeZone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone,
 
   // In short naps, because one long timer would not notice the phone's clock being changed.

@@ -35,6 +35,7 @@ export const system: PhoneSystem = {
 
   haptic: (kind) => void HAPTICS[kind]().catch(logError),
   hideSplash: hide,
+  leaveApp: () => BackHandler.exitApp(),
   openAppSettings,
   openNotificationSettings: Platform.OS === 'android' ? openAndroidNotificationSettings : openAppSettings,
   android: Platform.OS === 'android' ? createAndroidSystem(Platform.Version) : null,

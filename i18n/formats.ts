@@ -62,6 +62,9 @@ export function createFormats(language: Language, t: TFunction) {
       return days < 0 ? t('span.ago', { span }) : span;
     },
 
+    months: (count: number): string =>
+      count % 12 === 0 ? t('span.years', { count: count / 12 }) : t('span.months', { count }),
+
     offset: (days: number): string =>
       days === 0 ? t('offsets.onTheDay') : t('offsets.before', { count: days }),
 

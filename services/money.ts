@@ -2,8 +2,6 @@ import { firstDayOf, type Month } from '../rules/day';
 import type { Store } from './storage/store';
 import { renewalsTable } from './storage/tables';
 
-export type Money = ReturnType<typeof createMoney>;
-
 export function createMoney({ commit, database, household }: Store) {
   return {
     /** The items and their renewals due from `month` on, both as they stand at one moment. */

@@ -3,6 +3,8 @@ import type { Unsubscribe } from './signal';
 export interface Clock {
   /** Epoch milliseconds. */
   now: () => number;
+  /** Milliseconds since the phone started, which setting the date does not change. */
+  steady: () => number;
   /** The IANA zone that the phone is in at this moment. */
   timeZone: () => string;
   wakeAt: (instant: number, wake: () => void) => Unsubscribe;
@@ -28,6 +30,8 @@ export interface PhoneSystem {
   onPresence: (listener: (presence: Presence) => void) => Unsubscribe;
   /** Takes over Android's back button until unsubscribed. */
   onBackPress: (listener: () => void) => Unsubscribe;
+  /** What that button does on the first screen. */
+  leaveApp: () => void;
   haptic: (kind: 'light' | 'success' | 'error') => void;
   hideSplash: () => void;
   openAppSettings: () => Promise<void>;

@@ -1,18 +1,37 @@
 import type { Adapters } from './adapters';
-import { type Core, createCore } from './core';
-import { createMoney, type Money } from './money';
+import { createBackups } from './backup/backups';
+import { createCore } from './core';
+import { createEraser } from './erase';
+import { createExchange } from './exchange';
+import { trackErrands } from './lock/errands';
+import { createLock } from './lock/lock';
+import { createMoney } from './money';
+import { createScanner } from './scan/scanner';
 import { openStore } from './storage/store';
-import { createWidget, type Widget } from './widget';
+import { createWidget } from './widget';
 
-export interface Services extends Core {
-  money: Money;
-  widget: Widget;
-}
+export type Services = Awaited<ReturnType<typeof build>>;
 
-async function build(adapters: Adapters): Promise<Services> {
-  const core = createCore(await openStore(adapters, () => Promise.resolve()), adapters);
+async function build(phone: Adapters) {
+  const { adapters, isOnErrand } = trackErrands(phone);
+  const { files, security, system } = adapters;
+  // The iOS keychain outlives an uninstall, and its PIN must not lock a new install.
+  const store = await openStore(adapters, () => security.writeSecret(null));
+  const core = createCore(store, adapters);
+  const lock = createLock(core, adapters, isOnErrand);
   const widget = createWidget(core, adapters.homeWidget, adapters);
-  return { ...core, money: createMoney(core.store), widget };
+  files.sweep().catch(system.logError);
+
+  return {
+    ...core,
+    lock,
+    widget,
+    money: createMoney(store),
+    backups: createBackups(core, adapters),
+    exchange: createExchange(core, files),
+    eraser: createEraser(core, lock, widget, adapters),
+    scanner: createScanner(core, adapters),
+  };
 }
 
 const opened = new WeakMap<Adapters, Promise<Services>>();

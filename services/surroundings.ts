@@ -3,13 +3,24 @@ import { type Language, languageToSpeak } from '../rules/settings';
 import { dayOfWall, instantOf, wallTime, type WallTime, wallTimeAt } from '../rules/wallTime';
 import type { CoreAdapters } from './coreAdapters';
 import type { Clock } from './phone';
-import { createSignal, type Signal } from './signal';
+import { createSignal, type Signal, type Unsubscribe } from './signal';
 import type { Store } from './storage/store';
 
 export const wallNow = (clock: Clock): WallTime => wallTimeAt(clock.now(), clock.timeZone());
 export const todayOn = (clock: Clock): Day => dayOfWall(wallNow(clock));
 export const nextMidnight = (clock: Clock): number =>
   instantOf(wallTime(addDays(todayOn(clock), 1), '00:00'), clock.timeZone());
+
+/** Calls `onTick` each time the clock reaches a multiple of `periodMs`. */
+export function everyTick(clock: Clock, periodMs: number, onTick: () => void): Unsubscribe {
+  const wait = (): Unsubscribe =>
+    clock.wakeAt((Math.floor(clock.now() / periodMs) + 1) * periodMs, () => {
+      stop = wait();
+      onTick();
+    });
+  let stop = wait();
+  return () => stop();
+}
 
 /** The day and the language, which can both change while the app is not looking. */
 export interface Surroundings {

@@ -4,12 +4,12 @@ import { layout } from './layout';
 import { Note } from './Note';
 import { Text } from './Text';
 
-interface Props extends Omit<InputProps, 'wrong'> {
+export interface FieldProps extends Omit<InputProps, 'wrong'> {
   hint?: string;
   error?: string | false;
 }
 
-export function Field({ hint, error, ...input }: Props) {
+export function Field({ hint, error, ...input }: FieldProps) {
   const note = error || hint;
   return (
     <View style={layout.tight}>

@@ -9,11 +9,13 @@ import { layout } from '../base/layout';
 import { Page } from '../base/Page';
 import { Panel } from '../base/Panel';
 import { DateField } from '../dates/DateField';
+import { DateShortcuts } from '../dates/DateShortcuts';
 import { ReminderChoices } from '../reminders/ReminderChoices';
 import { CategoryTiles } from './CategoryTiles';
 import { CostFields } from './CostFields';
 import { ReminderOutlook } from './ReminderOutlook';
 import { RepeatFields } from './RepeatFields';
+import { TemplateStrip } from './TemplateStrip';
 
 export interface ItemFormHandle {
   scrollTo: (field: DraftField) => void;
@@ -22,11 +24,12 @@ export interface ItemFormHandle {
 interface Props {
   form: DraftForm;
   ref: Ref<ItemFormHandle>;
+  onScan: () => void;
   /** Shown after the last field. */
   children: ReactNode;
 }
 
-export function ItemForm({ form, ref, children }: Props) {
+export function ItemForm({ form, ref, onScan, children }: Props) {
   const { t } = useWording();
   const { draft, change, isWrong } = form;
   const page = useRef<ScrollView>(null);
@@ -35,6 +38,8 @@ export function ItemForm({ form, ref, children }: Props) {
   const cost = useRef<View>(null);
   const notes = useRef<View>(null);
   const dueDateInput = useRef<TextInput>(null);
+  const isBlank = form.initial.title === '';
+  const setDueDate = (dueDate: string) => change({ dueDate });
   const setOffsets = (offsets: number[]) => change({ offsets });
 
   useImperativeHandle(ref, () => ({
@@ -48,13 +53,14 @@ export function ItemForm({ form, ref, children }: Props) {
   return (
     <Page ref={page}>
       <View ref={top} collapsable={false} style={layout.roomy}>
+        {isBlank && <TemplateStrip form={form} />}
         <Panel>
           <Field
             label={t('editor.title')}
             placeholder={t('editor.titleExample')}
             value={draft.title}
             onChangeText={(title) => change({ title })}
-            autoFocus={form.initial.title === ''}
+            autoFocus={isBlank}
             enterKeyHint="next"
             onSubmitEditing={() => dueDateInput.current?.focus()}
             error={isWrong('title') && t('editor.titleError', { max: LIMITS.title })}
@@ -66,9 +72,10 @@ export function ItemForm({ form, ref, children }: Props) {
             ref={dueDateInput}
             label={t('editor.dueDate')}
             value={draft.dueDate}
-            onChange={(dueDate) => change({ dueDate })}
+            onChange={setDueDate}
             wrong={isWrong('dueDate')}
           />
+          <DateShortcuts onScan={onScan} onChange={setDueDate} />
           <RepeatFields form={form} />
         </Panel>
         <Panel ref={cost}>

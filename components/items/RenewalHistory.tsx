@@ -1,11 +1,10 @@
 import { useCallback } from 'react';
 import { View } from 'react-native';
-import { useAdapters } from '../../context/adapters';
 import { useServices } from '../../context/services';
 import { useWording } from '../../context/wording';
+import { useDayFormat } from '../../hooks/useDayFormat';
 import { useLoaded } from '../../hooks/useLoaded';
 import type { Item } from '../../rules/item';
-import { dayOfWall, wallTimeAt } from '../../rules/wallTime';
 import { FirstFew } from '../base/FirstFew';
 import { layout } from '../base/layout';
 import { Note } from '../base/Note';
@@ -16,7 +15,7 @@ import { WarningRow } from '../base/WarningRow';
 export function RenewalHistory({ item }: { item: Item }) {
   const { t, format } = useWording();
   const { store } = useServices();
-  const zone = useAdapters().clock.timeZone();
+  const formatDayOf = useDayFormat();
   const {
     value: events,
     error,
@@ -43,9 +42,7 @@ export function RenewalHistory({ item }: { item: Item }) {
           <View key={id}>
             <Text>{t('detail.moved', { from: format.day(previousDue), to: format.day(newDue) })}</Text>
             <View style={layout.spread}>
-              <Note>
-                {t('detail.recordedOn', { date: format.day(dayOfWall(wallTimeAt(Date.parse(at), zone))) })}
-              </Note>
+              <Note>{t('detail.recordedOn', { date: formatDayOf(Date.parse(at)) })}</Note>
               {cost !== null && <Text variant="label">{format.money(cost, currency)}</Text>}
             </View>
           </View>

@@ -4,6 +4,18 @@ import { useWording } from '../../context/wording';
 import { useSignal } from '../../hooks/useSignal';
 import { WarningRow } from '../base/WarningRow';
 
+export function RefusalWarning() {
+  const { t } = useWording();
+  const { reminders } = useServices();
+  return (
+    <WarningRow
+      glyph="notification-important"
+      text={t('permission.failed')}
+      fix={{ label: t('common.tryAgain'), onPress: reminders.rearm }}
+    />
+  );
+}
+
 /** Shows only while reminders cannot reach the user. */
 export function ReminderWarning() {
   const { t } = useWording();
@@ -14,21 +26,12 @@ export function ReminderWarning() {
   const isOff =
     permission === 'askable' ? planned.length > 0 : permission !== null && permission !== 'granted';
 
-  if (isOff) {
-    return (
-      <WarningRow
-        glyph="notifications-off"
-        text={t('permission.off')}
-        fix={{ label: t('permission.turnOn'), onPress: () => attempt(reminders.fixPermission) }}
-      />
-    );
-  }
-  if (!failed) return null;
+  if (!isOff) return failed && <RefusalWarning />;
   return (
     <WarningRow
-      glyph="notification-important"
-      text={t('permission.failed')}
-      fix={{ label: t('common.tryAgain'), onPress: reminders.rearm }}
+      glyph="notifications-off"
+      text={t('permission.off')}
+      fix={{ label: t('permission.turnOn'), onPress: () => attempt(reminders.fixPermission) }}
     />
   );
 }

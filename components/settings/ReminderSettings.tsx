@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAttempt } from '../../context/attempt';
 import { useServices } from '../../context/services';
@@ -13,6 +14,7 @@ import { SettingsSection } from './SettingsSection';
 
 export function ReminderSettings() {
   const { t } = useWording();
+  const navigation = useNavigation();
   const { store } = useServices();
   const attempt = useAttempt();
   const { defaultOffsets, defaultTime, defaultCurrency } = useHousehold(({ settings }) => settings);
@@ -21,6 +23,12 @@ export function ReminderSettings() {
   return (
     <SettingsSection title={t('settings.reminders')}>
       <PermissionCard />
+      <SettingsCard
+        glyph="fact-check"
+        label={t('check.title')}
+        detail={t('check.hint')}
+        onPress={() => navigation.navigate('ReminderCheck')}
+      />
       <Panel>
         <ReminderChoices
           label={t('settings.defaults')}

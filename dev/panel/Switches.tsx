@@ -1,5 +1,7 @@
 import { useSignal } from '../../hooks/useSignal';
 import type { PermissionStatus } from '../../services/reminders/scheduler';
+import { isCameraAllowed } from '../standIns/camera';
+import { hasFingerprint } from '../standIns/security';
 import { actsAsAndroid, presence, requestedPage } from '../standIns/system';
 import { hasLargeText } from '../standIns/textSize';
 import { scheduler } from '../standIns/time';
@@ -26,6 +28,11 @@ function Switch({
   );
 }
 
+function leaveAndReturn() {
+  presence.emit('background');
+  presence.emit('active');
+}
+
 export function Switches() {
   const { permission } = useSignal(scheduler.centre);
   const page = useSignal(requestedPage);
@@ -40,8 +47,13 @@ export function Switches() {
         isOn={permission === 'granted'}
         onChange={allowElse('channelOff')}
       />
+      <Switch label="Camera allowed" isOn={useSignal(isCameraAllowed)} onChange={isCameraAllowed.set} />
+      <Switch label="Fingerprint enrolled" isOn={useSignal(hasFingerprint)} onChange={hasFingerprint.set} />
       <Switch label="Act as Android 14" isOn={useSignal(actsAsAndroid)} onChange={actsAsAndroid.set} />
       <Switch label="Text at 200%" isOn={useSignal(hasLargeText)} onChange={hasLargeText.set} />
+      <div className="buttons">
+        <button onClick={leaveAndReturn}>Leave the app and return</button>
+      </div>
       {page && <p className="quiet">A phone would have opened its “{page}” page.</p>}
     </section>
   );

@@ -35,6 +35,7 @@ export const system: PhoneSystem = {
     return () => void backHandlers.splice(backHandlers.indexOf(handler), 1);
   },
   haptic: () => {},
+  leaveApp: () => {},
   hideSplash: () => {},
   openAppSettings: () => openPage('App info'),
   openNotificationSettings: () => openPage('Notifications'),

@@ -10,7 +10,12 @@ const alarms = createAlarms();
 
 export const travelledMs = remembered('travelled', 0);
 
+// A page's own steady clock starts again at each reload, so the time that earlier pages ran is added.
+const uptime = remembered('uptime', 0);
+const uptimeAtLoad = uptime.get();
+
 export const clock: Clock = {
+  steady: () => uptimeAtLoad + Math.floor(performance.now()),
   now: () => Date.now() + travelledMs.get(),
   timeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
   wakeAt: alarms.wakeAt,
@@ -31,6 +36,7 @@ function tick() {
 // At once, so that what fell due while the tab was closed is delivered before the app starts.
 tick();
 setInterval(tick, TICK_MS);
+addEventListener('pagehide', () => uptime.set(clock.steady()));
 
 export function travelBy(milliseconds: number) {
   travelledMs.set(travelledMs.get() + milliseconds);

@@ -122,6 +122,15 @@ export function createReminders(store: Store, language: Signal<Language>, adapte
     fixPermission: () =>
       state.get().permission === 'askable' ? askPermission() : system.openNotificationSettings(),
 
+    /** Takes away every pending and shown notification. For use once the items are gone. */
+    async clear() {
+      testAt = null;
+      await sync();
+      await scheduler.cancelAll();
+      await scheduler.dismissAll();
+      await ledger.replace([]);
+    },
+
     sendTest() {
       testAt = clock.now() + TEST_DELAY_SECONDS * 1000;
       return sync();

@@ -18,6 +18,8 @@ export interface Store {
    */
   commit: (decide: (household: Household) => Change | null) => Promise<void>;
   changeSettings: (settings: Partial<Settings>) => Promise<void>;
+  /** Returns to the state of a new install, leaving nothing of the old rows in the file. */
+  erase: () => Promise<void>;
   /** Latest first. */
   renewalsOf: (itemId: string) => Promise<RenewalEvent[]>;
 }
@@ -61,6 +63,15 @@ export async function openStore(
     database,
     commit,
     changeSettings: (settings) => commit(() => ({ settings })),
+    erase: () =>
+      database(async (sql) => {
+        await inTransaction(sql, async () => {
+          for (const table of [renewalsTable, itemsTable, budgetsTable, settingsTable])
+            await table.clear(sql);
+        });
+        household.set({ items: [], budgets: [], settings: initialSettings(system.regionCurrency()) });
+        await sql.exec('VACUUM');
+      }),
     renewalsOf: (id) =>
       database((sql) => renewalsTable.read(sql, 'WHERE itemId = ? ORDER BY at DESC, previousDue DESC', [id])),
   };

@@ -3,6 +3,8 @@ import type { SqlConnection, SqlValue } from './database';
 type ColumnKind = 'key' | 'plain' | 'flag' | 'json';
 
 export interface Table<Row> {
+  name: string;
+  readJson: (sql: SqlConnection) => Promise<string>;
   /** `clause` is SQL written in the source; whatever a user typed goes in `values`. */
   read: (sql: SqlConnection, clause?: string, values?: SqlValue[]) => Promise<Row[]>;
   put: (sql: SqlConnection, rows?: readonly Row[]) => Promise<void>;
@@ -28,14 +30,19 @@ export function defineTable<Row>(name: string, kinds: Record<keyof Row, ColumnKi
     FROM json_each(?) WHERE true
     ON CONFLICT (${key}) DO UPDATE SET ${listOf((column, kind) => kind !== 'key' && `${column} = excluded.${column}`)}`;
 
+  async function readJson(sql: SqlConnection, clause = '', values: SqlValue[] = []) {
+    const [result] = await sql.query<{ list: string }>(
+      `SELECT json_group_array(${rowAsJson}) AS list FROM (SELECT * FROM ${name} ${clause})`,
+      values,
+    );
+    if (!result) throw new Error(`Reading ${name} gave no result`);
+    return result.list;
+  }
+
   return {
-    async read(sql, clause = '', values = []) {
-      const results = await sql.query<{ list: string }>(
-        `SELECT json_group_array(${rowAsJson}) AS list FROM (SELECT * FROM ${name} ${clause})`,
-        values,
-      );
-      return results.flatMap(({ list }) => JSON.parse(list) as Row[]);
-    },
+    name,
+    readJson,
+    read: async (...query) => JSON.parse(await readJson(...query)) as Row[],
     async put(sql, rows = []) {
       if (rows.length > 0) await sql.query(upsert, [JSON.stringify(rows)]);
     },

@@ -77,6 +77,10 @@ test('check 12, language', async () => {
   expectText('30 দিনের মধ্যে');
   expectText('1 জুলাই 2027');
   expect(phone.scheduler.pending[1].body).toBe('7 দিন পরে মেয়াদ শেষ, 1 জুলাই 2027 তারিখে'.normalize());
+  expect(phone.widget[0].content).toMatchObject({
+    heading: 'দিন বাকি',
+    rows: [{ date: '1 জুলাই 2027', daysLeft: '30 দিন' }],
+  });
   expect(phone.scheduler.centre.get().labels.channel).toBe('রিমাইন্ডার');
 });
 

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 /** Every browser test also fails on a console error, or on a request that leaves localhost. */
 export const test = base.extend({
@@ -33,6 +34,32 @@ export function drive(page) {
     async open(localTime = '2027-06-01T08:00') {
       await page.clock.setSystemTime(`${localTime}+05:30`);
       await page.goto('/');
+    },
+
+    async enterPin(pin, confirmLabel = 'Confirm') {
+      for (const digit of pin) await app.tap(digit);
+      await app.tap(confirmLabel);
+      await control(new RegExp(`^${pin.length}`), 'img').waitFor({ state: 'detached' });
+    },
+
+    async download(name) {
+      const [download] = await Promise.all([page.waitForEvent('download'), app.tap(name)]);
+      return readFile(await download.path(), 'utf8');
+    },
+
+    async pickFile(name, contents, fileName = 'list.csv') {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(name)]);
+      await chooser.setFiles({
+        name: fileName,
+        mimeType: 'application/octet-stream',
+        buffer: Buffer.from(contents),
+      });
+    },
+
+    async eraseAll() {
+      await app.tap('Erase all data');
+      await app.tap('Erase');
+      await app.text('No items yet').waitFor();
     },
 
     async addItem(title, dueDate, fillMore = async () => {}) {

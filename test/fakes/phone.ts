@@ -1,8 +1,12 @@
 import { dayOfWall, instantOf, timeOfWall, wallTime, wallTimeAt } from '../../rules/wallTime';
 import { createAlarms } from './alarms';
+import { createCamera } from './camera';
+import { cryptography } from './cryptography';
 import { createEmitter } from './emitter';
+import { createFiles } from './files';
 import { createInbox } from './inbox';
 import { InMemoryScheduler } from './scheduler';
+import { createSecurity } from './security';
 import { createSqlite } from './sqlite';
 
 /** A phone that outlives the app: each call of `adapters()` stands for a new process. Times are local, `yyyy-MM-dd HH:mm`. */
@@ -22,6 +26,10 @@ export async function createPhone({
   const phone = {
     now: instantAt(at, zone),
     zone,
+    uptime: 3_600_000,
+    files: createFiles(),
+    security: createSecurity(),
+    camera: createCamera(),
     languages: ['en'],
     regionCurrency: 'INR',
     errors: [],
@@ -49,6 +57,7 @@ export async function createPhone({
         phone.scheduler.deliverDue();
       }
       phone.now = end;
+      phone.uptime += milliseconds;
       alarms.ring(end);
     },
 
@@ -58,7 +67,18 @@ export async function createPhone({
       homeWidget: { redraw: async (feed) => void (phone.widget = feed.timeline()) },
       onLink: links.listen,
       newId: () => `id-${++ids}`,
-      clock: { now: () => phone.now, timeZone: () => phone.zone, wakeAt: alarms.wakeAt },
+      cryptography,
+      files: phone.files,
+      security: phone.security,
+      camera: phone.camera,
+      dateReader: phone.camera.dateReader,
+      Viewfinder: phone.camera.Viewfinder,
+      clock: {
+        now: () => phone.now,
+        steady: () => phone.uptime,
+        timeZone: () => phone.zone,
+        wakeAt: alarms.wakeAt,
+      },
       system: {
         languages: () => phone.languages,
         regionCurrency: () => phone.regionCurrency,
@@ -68,6 +88,7 @@ export async function createPhone({
           return () => backHandlers.splice(backHandlers.indexOf(handler), 1);
         },
         haptic: () => {},
+        leaveApp: () => presence.emit('background'),
         hideSplash: () => {},
         openAppSettings: async () => void phone.openedPages.push('app'),
         openNotificationSettings: async () => void phone.openedPages.push('notifications'),

@@ -36,6 +36,7 @@ export class InMemoryScheduler implements ReminderScheduler {
   calls: Call[] = [];
   deliveries: (Notice & { deliveredAt: number })[] = [];
   refuses: (call: Call) => boolean = () => false;
+  beforeListing = async () => {};
   lateByMs = 0;
   answerToPrompt: PermissionStatus = 'granted';
   private readonly taps = createInbox<NoticeResponse>();
@@ -113,7 +114,7 @@ export class InMemoryScheduler implements ReminderScheduler {
   cancel = async (id: string) => this.accept({ name: 'cancel', id });
   cancelAll = async () => this.set({ pending: [], dropped: [] });
   dismissAll = async () => this.set({ shown: [] });
-  listPending = async () => this.pending;
+  listPending = () => this.beforeListing().then(() => this.pending);
   permissionStatus = async () => this.centre.get().permission;
   setLabels = async (labels: NoticeLabels) => this.set({ labels });
 

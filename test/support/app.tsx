@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Root } from '../../app/Root';
 import { settled, startWith } from './services';
 
@@ -47,3 +47,11 @@ export async function addItem(title, dueDate, fillMore = async () => {}) {
 
 export const expectText = (text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
 export const expectNoText = (text) => expect(screen.queryAllByText(text).length).toBe(0);
+
+/** Types a PIN on the keypad, and waits until it has been checked. */
+export async function enterPin(pin) {
+  for (const digit of pin) fireEvent.press(screen.getByRole('button', { name: digit }));
+  await tap('Confirm');
+  await waitFor(() => expect(screen.queryAllByLabelText(`${pin.length} digits entered`).length).toBe(0));
+  await happen();
+}

@@ -57,7 +57,7 @@ test('a refused call spares the others and is retried on the next open', async (
 
 test('saving neither waits for the scheduler nor fails with it', async () => {
   const { phone, items, stored } = await startWith([]);
-  phone.scheduler.listPending = () => new Promise(() => {});
+  phone.scheduler.beforeListing = () => new Promise(() => {});
   await items.add([fieldsOf()]);
   await items.add([fieldsOf()]);
   expect(stored()).toHaveLength(2);
@@ -65,14 +65,12 @@ test('saving neither waits for the scheduler nor fails with it', async () => {
 
 test('runs never overlap', async () => {
   const { phone, reminders } = await startWith([{}]);
-  const { listPending } = phone.scheduler;
   let running = 0;
   const overlaps = [];
-  phone.scheduler.listPending = async () => {
+  phone.scheduler.beforeListing = async () => {
     overlaps.push(running++);
     await settled();
     running--;
-    return listPending();
   };
   await Promise.all([reminders.rearm(), settled().then(reminders.rearm), reminders.sync()]);
   expect(overlaps).toEqual([0, 0]);

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { type Bytes, type Cryptography, SALT_BYTES, stretch } from '../cryptography';
+
+const VERSION = 1;
+const ITERATIONS = 600_000;
+const IV_BYTES = 12;
+
+export class NewerBackupError extends Error {}
+
+const newerSchema = z.object({ version: z.int().gt(VERSION), ciphertext: z.string() });
+
+const envelopeSchema = z.object({
+  version: z.literal(VERSION),
+  salt: z.base64().length(24),
+  iv: z.base64().length(16),
+  kdfIterations: z.int().min(200_000).max(5_000_000),
+  ciphertext: z.string(),
+});
+
+export type Envelope = z.infer<typeof envelopeSchema>;
+
+async function keyFrom(cryptography: Cryptography, passphrase: string, salt: Bytes, iterations: number) {
+  const bits = await stretch(cryptography, passphrase, salt, iterations);
+  return cryptography.subtle.importKey('raw', bits, { name: 'AES-GCM' }, false, ['encrypt', 'decrypt']);
+}
+
+const jsonIn = (bytes: Bytes | ArrayBuffer): unknown => JSON.parse(new TextDecoder().decode(bytes));
+
+/** The text of a backup file. The plaintext may still be on its way while the key is derived. */
+export async function seal(
+  cryptography: Cryptography,
+  plaintext: Promise<string>,
+  passphrase: string,
+): Promise<string> {
+  const { subtle, randomBytes, toBase64 } = cryptography;
+  const [salt, iv] = [randomBytes(SALT_BYTES), randomBytes(IV_BYTES)];
+  const [key, bytes] = await Promise.all([
+    keyFrom(cryptography, passphrase, salt, ITERATIONS),
+    plaintext.then((text) => new TextEncoder().encode(text)),
+  ]);
+  const ciphertext = new Uint8Array(await subtle.encrypt({ name: 'AES-GCM', iv }, key, bytes));
+  return JSON.stringify({
+    version: VERSION,
+    salt: toBase64(salt),
+    iv: toBase64(iv),
+    kdfIterations: ITERATIONS,
+    ciphertext: toBase64(ciphertext),
+  } satisfies Envelope);
+}
+
+/** Throws unless the file is an envelope that is safe to spend time on. */
+export function readEnvelope(file: Bytes): Envelope {
+  const json = jsonIn(file);
+  if (newerSchema.safeParse(json).success) throw new NewerBackupError('The backup is from a newer version');
+  return envelopeSchema.parse(json);
+}
+
+/** The JSON inside. Rejects on a wrong passphrase or any damage. */
+export async function unseal(
+  cryptography: Cryptography,
+  envelope: Envelope,
+  passphrase: string,
+): Promise<unknown> {
+  const { subtle, fromBase64 } = cryptography;
+  const key = await keyFrom(cryptography, passphrase, fromBase64(envelope.salt), envelope.kdfIterations);
+  return jsonIn(
+    await subtle.decrypt(
+      { name: 'AES-GCM', iv: fromBase64(envelope.iv) },
+      key,
+      fromBase64(envelope.ciphertext),
+    ),
+  );
+}

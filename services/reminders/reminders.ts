@@ -68,9 +68,11 @@ export function createReminders(store: Store, language: Signal<Language>, adapte
       checkInTime: system.android && settings.defaultTime,
       testAt,
     });
+    const allowed = permission === 'granted';
+    if (allowed) await ledger.anticipate(agenda.records);
     const { unarmed, refusals } = await applyAgenda(adapters, agenda, {
       pending,
-      allowed: permission === 'granted',
+      allowed,
       reissue,
     });
     state.set({

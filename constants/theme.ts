@@ -32,5 +32,5 @@ export const TYPE = {
 
 export type TypeVariant = keyof typeof TYPE;
 
-/** How far `column` text follows the phone's text size before its columns would collide. */
-export const COLUMN_TEXT_GROWTH = 1.3;
+/** Where text stops following the phone's text size: columns would collide, and the others are large already. */
+export const MAX_GROWTH: Partial<Record<TypeVariant, number>> = { column: 1.3, title: 1.4, figure: 1.1 };

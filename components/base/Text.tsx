@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { fontFamily, scriptOf } from '../../constants/fonts';
 import { colourOf, type Ink } from '../../constants/palette';
-import { COLUMN_TEXT_GROWTH, TYPE, type TypeVariant } from '../../constants/theme';
+import { MAX_GROWTH, TYPE, type TypeVariant } from '../../constants/theme';
 import { usePalette } from '../../context/palette';
 import { useWording } from '../../context/wording';
 
@@ -17,7 +17,7 @@ export function Text({ variant = 'body', ink = 'strong', centred, style, ...rest
   const script = scriptOf(String(rest.children), useWording().language);
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'column' ? COLUMN_TEXT_GROWTH : undefined}
+      maxFontSizeMultiplier={MAX_GROWTH[variant]}
       style={[
         sizes[variant],
         centred && styles.centred,

@@ -11,8 +11,7 @@ import { Touchable } from '../base/Touchable';
 
 const BAR_WIDTH = 24;
 const BAR_HEIGHT = 72;
-/** The chart adds this much above its tallest bar. */
-const HEADROOM = 10;
+const HEADROOM = space.s;
 
 interface Props {
   firstMonth: Month;
@@ -32,7 +31,7 @@ export function ForecastBars({ firstMonth, amounts, largest, currency, chosen, o
 
   return (
     <View style={styles.columns} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <View aria-hidden style={styles.chart}>
+      <View aria-hidden style={[styles.chart, { paddingLeft: spacing / 2, borderColor: hairline }]}>
         {width > 0 && (
           <BarChart
             data={amounts.map((amount, index) => ({
@@ -45,12 +44,12 @@ export function ForecastBars({ firstMonth, amounts, largest, currency, chosen, o
             barWidth={BAR_WIDTH}
             barBorderRadius={4}
             spacing={spacing}
-            initialSpacing={spacing / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisExtraHeight={0}
             yAxisLabelWidth={0}
             yAxisThickness={0}
-            xAxisColor={hairline}
+            xAxisThickness={0}
             hideYAxisText
             hideRules
             disablePress
@@ -92,7 +91,9 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     right: 0,
-    height: BAR_HEIGHT + HEADROOM + 2,
+    height: BAR_HEIGHT + HEADROOM,
+    paddingTop: HEADROOM,
+    borderBottomWidth: 1,
     overflow: 'hidden',
     pointerEvents: 'none',
   },

@@ -10,8 +10,8 @@ import { Text } from '../base/Text';
 
 /** Smaller type for a longer amount, which cannot wrap. */
 function variantFor({ length }: string) {
-  if (length <= 6) return 'figure';
-  return length <= 9 ? 'title' : 'button';
+  if (length <= 11) return 'figure';
+  return length <= 13 ? 'title' : 'button';
 }
 
 export function TotalCard({ spending, currency }: { spending: Spending; currency: string }) {

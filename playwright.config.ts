@@ -4,7 +4,10 @@ import { launchOptions } from './scripts/chromium';
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
 
 export default defineConfig({
-  testDir: 'test/browser',
+  projects: [
+    { name: 'browser', testDir: 'test/browser' },
+    { name: 'bench', testDir: 'test/bench' },
+  ],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

@@ -33,4 +33,9 @@ export const TYPE = {
 export type TypeVariant = keyof typeof TYPE;
 
 /** Where text stops following the phone's text size: columns would collide, and the others are large already. */
-export const MAX_GROWTH: Partial<Record<TypeVariant, number>> = { column: 1.3, title: 1.4, figure: 1.1 };
+export const MAX_GROWTH: Partial<Record<TypeVariant, number>> = {
+  column: 1.3,
+  section: 1.7,
+  title: 1.4,
+  figure: 1.1,
+};

@@ -1,7 +1,7 @@
 import { ImpactFeedbackStyle, impactAsync, NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
-import { AppState, BackHandler, Linking, Platform } from 'react-native';
+import { AppState, BackHandler, Linking, PixelRatio, Platform } from 'react-native';
 import type { PhoneSystem } from '../services/phone';
 import { createAndroidSystem, openAndroidNotificationSettings } from './androidSystem';
 
@@ -17,6 +17,7 @@ const openAppSettings = () => Linking.openSettings();
 export const system: PhoneSystem = {
   languages: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
   regionCurrency: () => getLocales()[0].currencyCode,
+  textScale: () => PixelRatio.getFontScale(),
 
   onPresence(listener) {
     const subscription = AppState.addEventListener('change', (state) => {

@@ -20,13 +20,13 @@ export interface Core extends Surroundings {
 
 export function createCore(store: Store, adapters: CoreAdapters): Core {
   const { clock, system } = adapters;
-  const { today, language, reread } = createSurroundings(store, adapters);
+  const surroundings = createSurroundings(store, adapters);
   const items = createItems(store, adapters);
-  const reminders = createReminders(store, language, adapters);
+  const reminders = createReminders(store, surroundings.language, adapters);
   const absence = createAbsence(store, clock);
 
   async function rollOver() {
-    reread();
+    surroundings.reread();
     // Reminders are armed even if the renewals cannot be stored; the next open tries those again.
     await items.rollAutomaticRenewals().catch(system.logError);
   }
@@ -53,9 +53,7 @@ export function createCore(store: Store, adapters: CoreAdapters): Core {
 
   return {
     store,
-    today,
-    language,
-    reread,
+    ...surroundings,
     items,
     reminders,
     absence,

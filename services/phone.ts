@@ -27,6 +27,8 @@ export interface PhoneSystem {
   /** Language codes, most preferred first. */
   languages: () => string[];
   regionCurrency: () => string | null;
+  /** The user's text size, where 1 is the usual. */
+  textScale: () => number;
   onPresence: (listener: (presence: Presence) => void) => Unsubscribe;
   /** Takes over Android's back button until unsubscribed. */
   onBackPress: (listener: () => void) => Unsubscribe;

@@ -6,6 +6,8 @@ import type { Clock } from './phone';
 import { createSignal, type Signal, type Unsubscribe } from './signal';
 import type { Store } from './storage/store';
 
+const LARGE_TEXT = 1.25;
+
 export const wallNow = (clock: Clock): WallTime => wallTimeAt(clock.now(), clock.timeZone());
 export const todayOn = (clock: Clock): Day => dayOfWall(wallNow(clock));
 export const nextMidnight = (clock: Clock): number =>
@@ -22,10 +24,11 @@ export function everyTick(clock: Clock, periodMs: number, onTick: () => void): U
   return () => stop();
 }
 
-/** The day and the language, which can both change while the app is not looking. */
+/** What can change while the app is not looking. */
 export interface Surroundings {
   today: Signal<Day>;
   language: Signal<Language>;
+  hasLargeText: Signal<boolean>;
   reread: () => void;
 }
 
@@ -33,10 +36,12 @@ export function createSurroundings({ household }: Store, { clock, system }: Core
   const readLanguage = () => languageToSpeak(household.get().settings.language, system.languages());
   const today = createSignal(todayOn(clock));
   const language = createSignal(readLanguage());
+  const hasLargeText = createSignal(system.textScale() > LARGE_TEXT);
   const reread = () => {
+    hasLargeText.set(system.textScale() > LARGE_TEXT);
     today.set(todayOn(clock));
     language.set(readLanguage());
   };
   household.subscribe(reread);
-  return { today, language, reread };
+  return { today, language, hasLargeText, reread };
 }

@@ -1,7 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useServices } from '../../context/services';
 import { useWording } from '../../context/wording';
+import { useSignal } from '../../hooks/useSignal';
 import { type Day, daysBetween } from '../../rules/day';
 import type { Item } from '../../rules/item';
 import { layout } from '../base/layout';
@@ -25,28 +27,28 @@ export const ItemRow = memo(function ItemRow({ item, dueDate = item.dueDate, tod
   const wording = useWording();
   const standing = standingOf(item, daysBetween(today, dueDate), wording);
   const details = dateAndCost({ ...item, dueDate }, wording);
+  const isStacked = useSignal(useServices().hasLargeText);
+  const pill = <Pill {...standing} />;
   return (
     <Touchable
       aria-label={[item.title, wording.t(`category.${item.category}`), details, standing.label].join(', ')}
       onPress={() => onOpen(item.id)}
-      style={[useCardStyle(), styles.row]}
+      style={[useCardStyle(), styles.row, isStacked && layout.wrap]}
     >
       <CategoryDisc category={item.category} size={48} />
-      <View style={[layout.fill, layout.spread]}>
-        <View style={styles.words}>
-          <Text variant="row" numberOfLines={2}>
-            {item.title}
-          </Text>
-          <Note>{details}</Note>
-        </View>
-        <Pill {...standing} />
+      {isStacked && pill}
+      <View style={isStacked ? styles.ownLine : layout.fill}>
+        <Text variant="row" numberOfLines={isStacked ? 3 : 2}>
+          {item.title}
+        </Text>
+        <Note>{details}</Note>
       </View>
+      {!isStacked && pill}
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, marginBottom: space.s },
-  // Below this width the pill drops to its own line, as it does with large text.
-  words: { flexGrow: 1, flexBasis: '55%' },
+  ownLine: { width: '100%' },
 });

@@ -13,13 +13,15 @@ export function UndoBar({ renewed }: { renewed: Item }) {
   const { items } = useServices();
   const { run } = useTask();
   return (
-    <View style={layout.row}>
-      <Icon glyph="check-circle" ink="green" />
-      <Text variant="label" role="status" aria-live="polite" style={layout.fill}>
-        {renewed.status === 'done'
-          ? t('detail.markedDone')
-          : t('detail.renewedUntil', { date: format.day(renewed.dueDate) })}
-      </Text>
+    <View style={layout.spread}>
+      <View style={[layout.row, layout.shrink]}>
+        <Icon glyph="check-circle" ink="green" />
+        <Text variant="label" role="status" aria-live="polite" style={layout.shrink}>
+          {renewed.status === 'done'
+            ? t('detail.markedDone')
+            : t('detail.renewedUntil', { date: format.day(renewed.dueDate) })}
+        </Text>
+      </View>
       <Link label={t('detail.undo')} onPress={() => run(items.undoRenewal)} />
     </View>
   );

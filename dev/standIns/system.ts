@@ -2,6 +2,7 @@ import type { PhoneSystem, Presence } from '../../services/phone';
 import { createSignal } from '../../services/signal';
 import { createEmitter } from '../../test/fakes/emitter';
 import { remembered } from './remembered';
+import { hasLargeText } from './textSize';
 
 export const presence = createEmitter<Presence>();
 export const actsAsAndroid = remembered('android', false);
@@ -29,6 +30,7 @@ export const system: PhoneSystem = {
   languages: () => navigator.languages.map((tag) => tag.replace(/-.*/, '')),
   // A browser's language says little about where it is.
   regionCurrency: () => null,
+  textScale: () => (hasLargeText.get() ? 2 : 1),
   onPresence: presence.on,
   onBackPress(handler) {
     backHandlers.push(handler);

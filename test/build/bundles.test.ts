@@ -1,43 +1,22 @@
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { readFileSync, rmSync } from 'node:fs';
+import { bundleFile, exportBundles } from '../support/bundles';
 
-const output = mkdtempSync(join(tmpdir(), 'dinbaki-bundles-'));
+const ONLY_ON = {
+  android: ['@react-native-ml-kit/text-recognition', 'react-native-android-widget'],
+  ios: ['expo-text-extractor', 'expo-image-manipulator', 'expo-widgets'],
+};
+
+let output;
 
 beforeAll(() => {
-  const options = [
-    '--platform',
-    'android',
-    '--platform',
-    'ios',
-    '--no-bytecode',
-    '--source-maps',
-    '--output-dir',
-    output,
-  ];
-  execFileSync(process.execPath, ['scripts/expo.mjs', 'export', ...options], {
-    env: { ...process.env, NODE_ENV: 'production' },
-    stdio: 'pipe',
-  });
+  output = exportBundles('--platform', 'android', '--platform', 'ios', '--no-bytecode', '--source-maps');
 }, 900_000);
 
 afterAll(() => rmSync(output, { recursive: true }));
 
-function readBundle(platform, ending) {
-  const folder = join(output, '_expo/static/js', platform);
-  return readFileSync(
-    join(
-      folder,
-      readdirSync(folder).find((name) => name.endsWith(ending)),
-    ),
-    'utf8',
-  );
-}
-
 describe.each(['android', 'ios'])('the %s bundle', (platform) => {
-  const sources = () =>
-    JSON.parse(readBundle(platform, '.js.map')).sources.map((path) => path.replaceAll('\\', '/'));
+  const read = (ending) => readFileSync(bundleFile(output, platform, ending), 'utf8');
+  const sources = () => JSON.parse(read('.js.map')).sources.map((path) => path.replaceAll('\\', '/'));
 
   test('holds the device adapters and nothing from dev/ or test/', () => {
     expect(sources()).toContain('/device/scheduler.ts');
@@ -46,9 +25,24 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     ).toEqual([]);
   });
 
-  test('holds no push address', () => {
+  test('holds its own system’s reader and widget, and not the other’s', () => {
+    const paths = sources().join();
     expect(
-      readBundle(platform, '.js').match(/exp\.host\/--\/api|updateDeviceToken|getExpoPushToken/g),
-    ).toBeNull();
+      Object.values(ONLY_ON)
+        .flat()
+        .filter((name) => paths.includes(`/node_modules/${name}/`)),
+    ).toEqual(ONLY_ON[platform]);
+  });
+
+  test('holds no push address', () => {
+    expect(read('.js').match(/exp\.host\/--\/api|updateDeviceToken|getExpoPushToken/g)).toBeNull();
+  });
+
+  test('holds no network call or web address in the app’s own files', () => {
+    const { sources: paths, sourcesContent } = JSON.parse(read('.js.map'));
+    const network = /\bfetch\(|XMLHttpRequest|WebSocket|https?:\/\//;
+    expect(
+      paths.filter((path, index) => !path.includes('node_modules') && network.test(sourcesContent[index])),
+    ).toEqual([]);
   });
 });

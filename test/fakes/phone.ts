@@ -82,6 +82,7 @@ export async function createPhone({
       system: {
         languages: () => phone.languages,
         regionCurrency: () => phone.regionCurrency,
+        textScale: () => 1,
         onPresence: presence.on,
         onBackPress(handler) {
           backHandlers.push(handler);

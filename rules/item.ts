@@ -37,7 +37,7 @@ const fields = z.object({
   /** In minor units of the currency. */
   cost: amount.nullable(),
   currency: z.string().refine(isCurrency),
-  notes: text.refine(atMost(LIMITS.notes)),
+  notes: text.overwrite((value) => value.replace(/^ +/, '').trimEnd()).refine(atMost(LIMITS.notes)),
   offsets: z
     .array(z.int().min(0).max(LIMITS.offsetDays))
     .max(LIMITS.offsets)

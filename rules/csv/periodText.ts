@@ -23,7 +23,7 @@ const FORMS: [form: RegExp, recurrence: Period['recurrence'], times?: number][] 
 /** `monthly:6`, `Every 28 days`, `Half-yearly`; null for anything else. */
 export function readPeriod(cell: string): Period | null {
   const text = westernDigits(cell).toLowerCase();
-  const word = text.replace(/\d+/, '').replace(/every|per|हर|প্রতি|[\s:/_-]/g, '');
+  const word = text.replace(/\d+/, '').replace(/every|per|हर|প্রতি|[\s:/_-]|\.$/g, '');
   const [, recurrence, times = 1] = FORMS.find(([form]) => form.test(word)) ?? [];
   const number = /\d+/.exec(text)?.[0];
   const takesNumber = recurrence !== 'none' && recurrence !== 'quarterly';

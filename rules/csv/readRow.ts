@@ -14,16 +14,22 @@ export type ImportedItem = ItemFields & { status: Status };
 const FAULTY_COLUMNS = ['title', 'dueDate', 'currency', 'cost', 'notes'] as const;
 
 export interface RowFault {
-  reason: (typeof FAULTY_COLUMNS)[number] | 'recurrence' | 'noDate' | 'extraCells' | 'present';
+  reason: (typeof FAULTY_COLUMNS)[number] | 'recurrence' | 'noDate' | 'dateNumber' | 'extraCells' | 'present';
   /** The cell at fault. */
   value: string;
 }
 
-const NO_AMOUNT = /^\s*(-|–|n\/?a|nil)\s*$/i;
+const NO_AMOUNT = /^(-|–|n\/?a|nil)$/i;
 
 function categoryIn(cell: string, title: string) {
-  const word = cell.trim().toLowerCase();
+  const word = cell.toLowerCase();
   return CATEGORIES.find((category) => word.startsWith(category)) ?? guessCategory(`${word} ${title}`);
+}
+
+function dateFault(cell: string) {
+  if (cell === '') return 'noDate';
+  // 50827 may be a spreadsheet's count of days, or 05/08/27 without its first zero.
+  return /^\d{5}$/.test(cell) ? 'dateNumber' : 'dueDate';
 }
 
 export function readRow(
@@ -32,7 +38,8 @@ export function readRow(
   order: DateOrder,
   preferences: Preferences,
 ): ImportedItem | RowFault {
-  const cell = (column: Column) => cellIn(cells, sheet, column);
+  const words = (column: Column) => unguarded(cellIn(cells, sheet, column));
+  const cell = (column: Column) => cellIn(cells, sheet, column).normalize('NFKC').trim();
   // An unquoted comma, as in 1,299, has pushed the later cells out of their columns.
   const extra = cells.slice(sheet.headings.length).find(isFilled);
   if (extra !== undefined) return { reason: 'extraCells', value: extra };
@@ -40,19 +47,19 @@ export function readRow(
   const [, headingMark = ''] =
     /[([]\s*(?:in )?(\S{1,6})\s*[)\]]/.exec(cellIn(sheet.headings, sheet, 'cost')) ?? [];
   const usual = currencyNamed(headingMark, preferences.defaultCurrency) ?? preferences.defaultCurrency;
-  const currency = isFilled(cell('currency'))
-    ? currencyNamed(cell('currency').trim(), usual)
+  const currency = cell('currency')
+    ? currencyNamed(cell('currency'), usual)
     : (currencyOfAmount(cell('cost'), usual) ?? usual);
 
   const { data, error } = itemFieldsSchema.safeParse({
-    title: unguarded(cell('title')),
+    title: words('title'),
     category: categoryIn(cell('category'), cell('title')),
     dueDate: readTypedDate(cell('dueDate'), order),
     ...readPeriod(cell('recurrence')),
     autoRenew: false,
     cost: readOptionalAmount(cell('cost').replace(NO_AMOUNT, ''), currency ?? usual),
     currency,
-    notes: unguarded(cell('notes')),
+    notes: words('notes'),
     offsets: preferences.defaultOffsets,
     reminderTime: preferences.defaultTime,
   });
@@ -60,10 +67,10 @@ export function readRow(
   if (data)
     return {
       ...data,
-      status: STATUSES.find((status) => status === cell('status').trim().toLowerCase()) ?? 'active',
+      status: STATUSES.find((status) => status === cell('status').toLowerCase()) ?? 'active',
     };
 
   const column =
     FAULTY_COLUMNS.find((name) => error.issues.some(({ path }) => path[0] === name)) ?? 'recurrence';
-  return { reason: column === 'dueDate' && !isFilled(cell(column)) ? 'noDate' : column, value: cell(column) };
+  return { reason: column === 'dueDate' ? dateFault(cell(column)) : column, value: cell(column) };
 }

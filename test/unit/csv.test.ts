@@ -3,6 +3,7 @@ import { dateOrderOf } from '../../rules/csv/dateOrder';
 import { planImport } from '../../rules/csv/planImport';
 import { readSheet } from '../../rules/csv/sheet';
 import { writeCsv } from '../../rules/csv/writeCsv';
+import { itemFieldsSchema } from '../../rules/item';
 import { initialSettings } from '../../rules/settings';
 import { anyItem } from '../support/arbitraries';
 import { everyDays, itemOf } from '../support/items';
@@ -38,7 +39,8 @@ test('importing an export gives every column back, twins included, and nothing t
       anyText,
       anyText,
       fc.constantFrom('active', 'done', 'archived'),
-      (item, title, notes, status) => {
+      (item, title, typedNotes, status) => {
+        const { notes } = itemFieldsSchema.parse({ ...item, notes: typedNotes });
         const twins = [0, 1].map(() => ({ ...item, title: `${title}.`.trim(), notes, status }));
         const file = writeCsv(twins);
         const { toAdd } = imported(file);
@@ -112,6 +114,7 @@ test('each row left out is named, with its reason', () => {
     '',
     'LAPTOP warranty,1 Jul 2027',
     'fine,1/1/28',
+    'a,46614',
   ];
   const { toAdd, skipped } = imported(['name,date,cost,repeats', ...rows].join('\n'), [itemOf()]);
   expect(skipped.map(({ row, reason }) => `${row} ${reason}`)).toEqual([
@@ -122,6 +125,7 @@ test('each row left out is named, with its reason', () => {
     '6 recurrence',
     '7 extraCells',
     '9 present',
+    '11 dateNumber',
   ]);
   expect(toAdd).toMatchObject([{ title: 'fine' }]);
 });

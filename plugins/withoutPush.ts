@@ -1,0 +1,10 @@
+import { type ConfigPlugin, withEntitlementsPlist } from 'expo/config-plugins';
+
+/** expo-notifications and expo-widgets both add the push entitlement, which local reminders do not need. */
+const withoutPush: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+
+export default withoutPush;

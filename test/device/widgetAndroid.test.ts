@@ -136,13 +136,13 @@ describe('the task', () => {
     await runTask();
     expect(phone.pendingTimes()).toEqual(expect.arrayContaining(['2027-06-23 09:00', '2027-06-29 09:00']));
 
-    const schedule = jest.spyOn(phone.scheduler, 'schedule');
+    phone.scheduler.calls = [];
     phone.advanceTo('2027-06-01 23:30');
     await runTask();
-    expect(schedule).not.toHaveBeenCalled();
+    expect(phone.scheduler.calls).toEqual([]);
     phone.advanceTo('2027-06-02 00:00');
     await runTask();
-    expect(schedule).toHaveBeenCalled();
+    expect(phone.scheduler.calls.map(({ name }) => name)).toContain('schedule');
   });
 
   test('logs a failure to draw, and still tops reminders up', async () => {

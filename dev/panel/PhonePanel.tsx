@@ -5,6 +5,7 @@ import { PendingList } from './PendingList';
 import { Switches } from './Switches';
 import { TimeTravel } from './TimeTravel';
 import { Tray } from './Tray';
+import { WidgetPreview } from './WidgetPreview';
 
 /** Everything that a phone would provide around the app. */
 export function PhonePanel() {
@@ -25,6 +26,7 @@ export function PhonePanel() {
         <PendingList />
       </div>
       <div className="column">
+        <WidgetPreview />
         <Switches />
       </div>
     </aside>

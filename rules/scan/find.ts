@@ -1,32 +1,56 @@
 import { CLAIMED } from './patterns';
-import { CODED_SHAPES } from './shapes/coded';
-import { NAMED_SHAPES } from './shapes/named';
-import { LOOSE_SHAPES, PUNCTUATED_SHAPES } from './shapes/numeric';
-import type { Sighting } from './types';
+import { CODED } from './shapes/coded';
+import { NAMED } from './shapes/named';
+import { PUNCTUATED, WITH_FULL_YEAR, WITH_SHORT_YEAR } from './shapes/numeric';
+import type { Shape, Sighting } from './types';
 
 /** Where two shapes fit the same digits, the earlier one has them. */
-const SHAPES = [...CODED_SHAPES, ...PUNCTUATED_SHAPES, ...NAMED_SHAPES, ...LOOSE_SHAPES];
+const FAMILIES = [CODED, PUNCTUATED, NAMED, WITH_FULL_YEAR, WITH_SHORT_YEAR];
+
+function placesOf(opening: RegExp, text: string): number[] {
+  const places: number[] = [];
+  for (let match = opening.exec(text); match; match = opening.exec(text)) {
+    places.push(match.index);
+    opening.lastIndex = match.index + 1;
+  }
+  return places;
+}
+
+function sightingsAt(places: number[], shape: Shape, text: string): Sighting[] {
+  const sightings: Sighting[] = [];
+  let end = 0;
+  for (const start of places) {
+    shape.pattern.lastIndex = start;
+    const match = start >= end && shape.pattern.exec(text);
+    if (!match) continue;
+    const [printed, first = '', second = '', third = ''] = match;
+    end = start + printed.length;
+    sightings.push({ start, end, shape, readings: shape.read(first, second, third) });
+  }
+  return sightings;
+}
+
+function claim(text: string, sightings: Sighting[]): string {
+  let claimed = '';
+  for (const { start, end } of sightings)
+    claimed += text.slice(claimed.length, start) + CLAIMED.repeat(end - start);
+  return claimed + text.slice(claimed.length);
+}
 
 /** Everything in a normalised text that has a date's shape, in reading order. */
 export function findSightings(text: string): Sighting[] {
-  const sightings: Sighting[] = [];
+  const found: Sighting[] = [];
   let unclaimed = text;
-  for (const shape of SHAPES) {
-    let passed = '';
-    for (let match = shape.pattern.exec(unclaimed); match; match = shape.pattern.exec(unclaimed)) {
-      const [printed, first = '', second = '', third = ''] = match;
-      const start = match.index;
-      sightings.push({
-        start,
-        end: start + printed.length,
-        shape,
-        readings: shape.read(first, second, third),
-      });
-      passed += unclaimed.slice(passed.length, start) + CLAIMED.repeat(printed.length);
+  for (const { hint, opening, shapes } of FAMILIES) {
+    let places = !hint || hint.test(text) ? placesOf(opening, unclaimed) : [];
+    for (const shape of shapes) {
+      if (places.length === 0) break;
+      const sightings = sightingsAt(places, shape, unclaimed);
+      if (sightings.length === 0) continue;
+      sightings.forEach((sighting) => found.push(sighting));
+      unclaimed = claim(unclaimed, sightings);
+      places = places.filter((place) => unclaimed[place] !== CLAIMED);
     }
-    if (passed === '') continue;
-    unclaimed = passed + unclaimed.slice(passed.length);
-    if (!/\d/.test(unclaimed)) break;
   }
-  return sightings.sort((one, other) => one.start - other.start);
+  return found.sort((one, other) => one.start - other.start);
 }

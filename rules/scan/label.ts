@@ -1,5 +1,6 @@
 import type { Day } from '../day';
 import { type Caption, captionsBetween, touches } from './captions';
+import { namesLength } from './lengths';
 import type { DateLabel, PrintedDate } from './types';
 import { LEADING_WORDS, TRAILING_WORDS } from './vocabulary';
 
@@ -24,8 +25,10 @@ const linesBetween = (text: string, from: number, to: number): number =>
 function rowsOf(text: string, dates: PrintedDate[]): Row[] {
   const rows: Row[] = [];
   let from = 0;
-  for (const date of dates) {
-    const captions = captionsBetween(text, Math.max(from, date.start - HEADER_REACH), date.start);
+  for (const [index, date] of dates.entries()) {
+    const hasNeighbour = (dates[index + 1]?.start ?? Infinity) - date.end <= CAPTION_REACH;
+    const reach = hasNeighbour ? HEADER_REACH : CAPTION_REACH + WORD_REACH;
+    const captions = captionsBetween(text, Math.max(from, date.start - reach), date.start);
     const row = rows[rows.length - 1];
     if (row && captions.length === 0 && date.start - from <= CAPTION_REACH) row.dates.push(date);
     else rows.push({ from, captions, dates: [date] });
@@ -56,8 +59,25 @@ function nearestLabel(text: string, { from, captions, dates: [date] }: Row, toda
   const trailsEarlierDate = linesAbove > 0 && from > 0 && linesBetween(text, from, named.start) === 0;
   if (touches(text, named, date) && !trailsEarlierDate) return named.label;
 
+  if (named.label === 'expiry' && namesLength(text.slice(named.end, date.start))) return 'unlabelled';
   const isFuture = date.date !== null && date.date > today;
   return linesAbove > 1 || (isFuture && ALWAYS_PAST.includes(named.label)) ? 'unlabelled' : named.label;
+}
+
+/** Two like dates under one label are a beginning and an end, whichever of the two labels was lost. */
+function sharedLabels(
+  text: string,
+  { captions, dates: [first, second] }: Row,
+  label: DateLabel,
+): DateLabel[] {
+  const caption = captions[captions.length - 1];
+  const isPair = first.date && second?.date && first.date < second.date && first.shape === second.shape;
+  if (!caption || !isPair) return [label];
+  const isFirstsAlone =
+    linesBetween(text, caption.end, first.start) === 0 && linesBetween(text, first.end, second.start) > 0;
+  if (isFirstsAlone || /[A-Z]{4}/.test(text.slice(first.end, second.start))) return [label];
+  if (label === 'expiry') return ['starts', 'expiry'];
+  return label === 'made' || label === 'starts' ? [label, 'expiry'] : [label];
 }
 
 function labelFromSmallWords(text: string, { start, end }: PrintedDate): DateLabel {
@@ -72,7 +92,7 @@ function labelFromSmallWords(text: string, { start, end }: PrintedDate): DateLab
 /** Gives each date the label that the words around it do. */
 export function labelDates(text: string, dates: PrintedDate[], today: Day): PrintedDate[] {
   return rowsOf(text, dates).flatMap((row) => {
-    const labels = headerLabels(text, row) ?? [nearestLabel(text, row, today)];
+    const labels = headerLabels(text, row) ?? sharedLabels(text, row, nearestLabel(text, row, today));
     return row.dates.map((date, column) => {
       const label = date.shape.label ?? labels[column] ?? 'unlabelled';
       return { ...date, label: label === 'unlabelled' ? labelFromSmallWords(text, date) : label };

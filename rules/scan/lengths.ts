@@ -30,8 +30,11 @@ const MONTHS = 'M[O0]NTHS?|MTHS?|महीन|माह|মাস';
 const WEEKS = 'WEEKS?|सप्ताह|সপ্তাহ';
 const DAYS = 'DAYS?|दिन(?!ां)|দিন';
 const UNIT = new RegExp(`(${YEARS})|(${MONTHS})|(${WEEKS})|${DAYS}`, 'g');
+/** Whether the words name a length, as those between "Validity" and a date may. */
+export const namesLength = (words: string): boolean => words.search(UNIT) >= 0;
+
 const COUNT = new RegExp(
-  raw`((?<![\d/]|\d\.)\d{1,3}(?:\.5)?|${NUMBER_WORDS.map(([, words]) => words).join('|')})\)?[\s-]?$`,
+  raw`((?<![\d/]|\d\.)\d{1,3}(?:\.5)?|${NUMBER_WORDS.map(([, words]) => words).join('|')})(?: ?\([\dA-Z -]{1,12}\))?[\s-]?$`,
 );
 
 /** How far from a length its purpose is looked for, in characters. */

@@ -31,7 +31,7 @@ const HINDI_AND_BENGALI = [
 ];
 
 type Lookalikes = Record<string, string>;
-const USUAL_SLIPS: Lookalikes = { O: '0', S: '5', B: '8', G: '6', L: '1I', I: '1L' };
+const USUAL_SLIPS: Lookalikes = { O: '0', S: '5', B: '8', G: '6', L: '1I', I: 'L' };
 // These make real words, such as MAX and JAM, so they count only straight after a stamp.
 const STAMP_SLIPS: Lookalikes = {
   ...USUAL_SLIPS,
@@ -58,6 +58,8 @@ const spelledWith = (slips: Lookalikes): string[] =>
 /** The labels that recognisers glue to a month, perhaps with a full stop read as a letter. */
 const STAMP = anyOf(
   'XP',
+  'EX',
+  'E[A-Z]P',
   'EXPIRY',
   'EXPIRES',
   'MF[GD]',
@@ -74,31 +76,42 @@ const STAMP = anyOf(
 );
 const MARK_BEFORE_JANUARY = 0xe000;
 
+export const MONTH_MARKS = raw`\ue001-\ue00c`;
 /** Matches the one character that stands for a month's name in normalised text. */
-export const MONTH_MARK = raw`[\ue001-\ue00c]`;
+export const MONTH_MARK = `[${MONTH_MARKS}]`;
 
 /** The month of the year, from its mark or its digits. */
 export const monthNumber = (month: string): number =>
   month.charCodeAt(0) > MARK_BEFORE_JANUARY ? month.charCodeAt(0) - MARK_BEFORE_JANUARY : Number(month);
 
-function marker(before: string, names: string[], after: string): (text: string) => string {
-  const pattern = new RegExp(`(${before})(${names.join('|')})${after}`, 'g');
+function marker(names: string[], around: (name: string) => string): (text: string) => string {
+  const pattern = new RegExp(around(`(${names.join('|')})`), 'g');
   const months = names.map((name) => new RegExp(`^(?:${name})$`));
   const markOf = (name: string) =>
     String.fromCharCode(MARK_BEFORE_JANUARY + 1 + months.findIndex((month) => month.test(name)));
-  return (text) => text.replace(pattern, (_, lead: string, name: string) => lead + markOf(name));
+  return (text) =>
+    text.replace(pattern, (match, name: string) => match.slice(0, -name.length) + markOf(name));
 }
 
-const NAME_ENDING = anyOf('UMAR', '[AN]JAN', 'RJUN', '[NO]MAY');
-const THEN_FULL_YEAR = raw`(?=[ ./-]?(?:\d\d[ ,./-]{0,2})?20\d\d)`;
+/** Checked after the name, since a pattern that opens with plain letters is much faster. */
+const STARTED_WORD = raw`(?<![A-Z]\1)`;
+/** Before a full year any letters may touch a month, unless they make a name such as KUMAR. */
+const GLUED_WITH_FULL_YEAR = raw`(?<!UMAR|[AN]JAN|RJUN|[NO]MAY)(?=[ ./-]?(?:\d\d[ ,./-]{0,2})?20\d\d)`;
+/** One letter before a digit may be a digit misread, as in `FEBZ027`. */
+const ENDS_WORD = raw`(?![A-Z](?!\d))`;
 
-const MARKERS = [
-  marker('(?<![A-Z])', spelledWith(USUAL_SLIPS), raw`(?![A-Z]{2}|[A-Z]\D|[A-Z]$)`),
-  marker(`${STAMP}[A-Z.: ]{0,2}?`, spelledWith(STAMP_SLIPS), raw`(?=[\s.,/'-]{0,2}\d[\dO])`),
-  // Any letters may be glued before a month and a full year, unless they make a name such as KUMAR.
-  marker(`(?!${NAME_ENDING})[A-Z]`, ENGLISH, THEN_FULL_YEAR),
-  marker(`(?=${INDIC_LETTER})(?<!${INDIC_LETTER})`, HINDI_AND_BENGALI, `(?!${INDIC_LETTER})`),
-];
+// Each month's name becomes one character, so that no later pattern has to list the names.
+const markPlain = marker(
+  spelledWith(USUAL_SLIPS),
+  (name) => `${name}${ENDS_WORD}${anyOf(STARTED_WORD, GLUED_WITH_FULL_YEAR)}`,
+);
+const markStamped = marker(
+  spelledWith(STAMP_SLIPS),
+  (name) => raw`${STAMP}[A-Z.: ]{0,2}?${name}(?=[\s.,/'-]{0,2}\d[\dO])`,
+);
 
-/** Replaces each month's name with its mark, so that no later pattern has to list the names. */
-export const markMonths = (text: string): string => MARKERS.reduce((marked, mark) => mark(marked), text);
+export const markEnglishMonths = (text: string): string => markStamped(markPlain(text));
+export const markIndicMonths = marker(
+  HINDI_AND_BENGALI,
+  (name) => `(?<!${INDIC_LETTER})${name}(?!${INDIC_LETTER})`,
+);

@@ -13,19 +13,22 @@ function provenOrder(sightings: Sighting[]): DateOrder {
 }
 
 const EAST_ASIAN_SCRIPT = /[\u3040-\u30ff\u4e00-\u9fff\uac00-\ud7af]/;
+const LONGEST_SHELF_LIFE_MONTHS = 60;
 
 /** Gives the day that each sighting of one text means. */
 export function settleOrder(text: string, sightings: Sighting[], today: Day): PrintedDate[] {
   const order = provenOrder(sightings);
   const isEastAsian = EAST_ASIAN_SCRIPT.test(text);
-  const monthsAway = (day: Day) => Math.abs(monthOf(day) - monthOf(today));
+  const hasBarcode = text.includes('GTIN');
+  const monthsAway = (day: Day | null) => (day ? Math.abs(monthOf(day) - monthOf(today)) : Infinity);
 
-  const dayOf = ({ readings, shape }: Sighting) => {
+  return sightings.map(({ start, end, shape, readings }) => {
     const usual = readIn(order, readings);
-    const { yearFirst } = readings;
-    // East Asian packs and the six digits beside a barcode may put the year first.
-    if (!yearFirst || !(isEastAsian || shape.runTogether)) return usual;
-    return usual && monthsAway(usual) <= monthsAway(yearFirst) ? usual : yearFirst;
-  };
-  return sightings.map((sighting) => ({ ...sighting, date: dayOf(sighting), label: 'unlabelled' }));
+    const { yearFirst = null } = readings;
+    // East Asian packs put the year first, and so do the six digits that go with a barcode.
+    const mayBeYearFirst =
+      isEastAsian || (shape.runTogether && (hasBarcode || monthsAway(usual) > LONGEST_SHELF_LIFE_MONTHS));
+    const date = mayBeYearFirst && monthsAway(yearFirst) < monthsAway(usual) ? yearFirst : usual;
+    return { start, end, shape, date, label: 'unlabelled' };
+  });
 }

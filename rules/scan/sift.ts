@@ -4,22 +4,42 @@ import { raw } from './patterns';
 import type { DateLabel, Sighting } from './types';
 import { LEADING_WORDS, NUMBER_NAME } from './vocabulary';
 
-const CAPTION_REACH = 40;
-const YEARS_BACK = 10;
-const YEARS_AHEAD = 20;
+/** How far from a sighting its context is read, in characters. */
+const REACH = 40;
 
-const AFTER_NUMBER_NAME = new RegExp(raw`${NUMBER_NAME}[ .:#-]{0,4}(?:\n: ?)?$`);
+const AFTER_NUMBER_NAME = new RegExp(raw`(?<=${NUMBER_NAME}[ .:#-]{0,4}(?:\n: ?)?)`, 'y');
 const INSIDE_CODE = /[A-Z]\d{0,6}[/-]?$/;
 const JOINS_PAIR = /^[\s,/&-]{0,3}(?:TO\s?)?$/;
-const HAS_WORD = /[A-Z\u0900-\u09ff]/;
+const ENDS_IN_WORD = /[A-Z@#\u0900-\u09ff]\D{0,6}$/;
 /** The labels of dates that are commonly printed without a day. */
 const MONTHLY_LABELS: DateLabel[] = ['expiry', 'made', 'starts'];
 
-function isInLivingYears({ readings }: Sighting, today: Day): boolean {
-  return [readings.dayFirst, readings.monthFirst, readings.yearFirst].some((day) => {
+function fallsWithin({ readings }: Sighting, today: Day, fromYears: number, toYears: number): boolean {
+  return Object.values(readings).some((day: Day | null) => {
     const years = day ? (monthOf(day) - monthOf(today)) / 12 : Infinity;
-    return years >= -YEARS_BACK && years <= YEARS_AHEAD;
+    return years >= fromYears && years <= toYears;
   });
+}
+
+function isNamedNumber(text: string, { start }: Sighting): boolean {
+  AFTER_NUMBER_NAME.lastIndex = start;
+  return AFTER_NUMBER_NAME.test(text);
+}
+
+/** Letters are often glued to `15.08.27`, but before bare or hyphenated digits they make a code. */
+const isInsideCode = (text: string, { start, end }: Sighting, lead: string): boolean =>
+  INSIDE_CODE.test(lead) && /^[\d-]*$/.test(text.slice(start, end));
+
+function isLabelled(text: string, sighting: Sighting, lead: string): boolean {
+  const { runTogether, yearMayBeDay } = sighting.shape;
+  // Strips print their labels in one column and `03/28` in another.
+  const mayStandApart = yearMayBeDay && !runTogether;
+  if (!mayStandApart && !ENDS_IN_WORD.test(lead)) return false;
+  if (!runTogether && LEADING_WORDS.some(([, word]) => word.test(lead))) return true;
+
+  const caption = captionsBetween(text, sighting.start - lead.length, sighting.start).pop();
+  if (!caption || (yearMayBeDay && !MONTHLY_LABELS.includes(caption.label))) return false;
+  return touches(text, caption, sighting) || (mayStandApart === true && !isNamedNumber(text, sighting));
 }
 
 function isDate(text: string, sighting: Sighting, previous: Sighting | undefined, today: Day): boolean {
@@ -28,33 +48,36 @@ function isDate(text: string, sighting: Sighting, previous: Sighting | undefined
   if (shape.label === 'born') return readings.dayFirst !== null && readings.dayFirst <= today;
   if (shape.evidence === 'clear') return true;
 
-  const isPlausible = isInLivingYears(sighting, today);
+  const isPlausible = fallsWithin(sighting, today, -10, 20);
   if (!isPlausible && (shape.evidence === 'faint' || shape.yearMayBeDay)) return false;
 
-  const from = Math.max(previous?.end ?? 0, start - CAPTION_REACH);
-  const lead = text.slice(from, start);
+  const lead = text.slice(Math.max(previous?.end ?? 0, start - REACH), start);
   if (previous?.shape === shape && JOINS_PAIR.test(lead)) return true;
-  if (
+  const needsNoLabel =
     shape.evidence === 'likely' &&
     isPlausible &&
-    !AFTER_NUMBER_NAME.test(lead) &&
-    !isInsideCode(text, sighting, lead)
-  )
-    return true;
-  if (!HAS_WORD.test(lead)) return false;
-
-  const caption = captionsBetween(text, from, start).pop();
-  if (!caption)
-    return !shape.runTogether && !shape.yearMayBeDay && LEADING_WORDS.some(([, word]) => word.test(lead));
-  if (!shape.yearMayBeDay) return touches(text, caption, sighting);
-  if (!MONTHLY_LABELS.includes(caption.label)) return false;
-  // Strips print their labels in one column and the stamp in another.
-  return touches(text, caption, sighting) || !(shape.runTogether || AFTER_NUMBER_NAME.test(lead));
+    !isNamedNumber(text, sighting) &&
+    !isInsideCode(text, sighting, lead);
+  return needsNoLabel || isLabelled(text, sighting, lead);
 }
 
-/** Letters are often glued to `15.08.27`, but before bare or hyphenated digits they make a code. */
-const isInsideCode = (text: string, { start, end }: Sighting, lead: string): boolean =>
-  INSIDE_CODE.test(lead) && /^[\d-]*$/.test(text.slice(start, end));
+const STAMP_WORD = /EXP|MF[GD]|PKD|BEST ?B|USE ?B/;
+const WORD = /[A-Z]{3}|N[O0]\b|[\u0900-\u09ff]/;
+
+/** A pack's stamp often has no label, or one too far off or too garbled to read. */
+function isBareStamp(text: string, sighting: Sighting, isPack: boolean): boolean {
+  const { start, end, shape } = sighting;
+  if ((shape.runTogether && shape.monthOnly) || isNamedNumber(text, sighting)) return false;
+  if (isPack && !shape.runTogether) return true;
+  const before =
+    text
+      .slice(Math.max(0, start - REACH), start)
+      .split('\n')
+      .pop() ?? '';
+  const after = text.slice(end, end + REACH).split('\n')[0] ?? '';
+  const isOneOfSeveralGroups = /\d $/.test(before) || /^ \d{3}/.test(after);
+  return !isOneOfSeveralGroups && !WORD.test(`${before} ${after}`);
+}
 
 /** Drops the sightings that are phone, batch or other numbers. */
 export function siftDates(text: string, sightings: Sighting[], today: Day): Sighting[] {
@@ -62,5 +85,18 @@ export function siftDates(text: string, sightings: Sighting[], today: Day): Sigh
   for (const sighting of sightings) {
     if (isDate(text, sighting, dates[dates.length - 1], today)) dates.push(sighting);
   }
-  return dates;
+  if (
+    dates.length === sightings.length ||
+    dates.length > 1 ||
+    dates.some((date) => fallsWithin(date, today, 0, 100))
+  )
+    return dates;
+
+  // With at most a past date so far, a doubtful one within a shelf life is worth offering.
+  const isPack = STAMP_WORD.test(text);
+  if (dates.length > 0 && !isPack) return dates;
+  return sightings.filter(
+    (sighting) =>
+      dates.includes(sighting) || (fallsWithin(sighting, today, 0, 4) && isBareStamp(text, sighting, isPack)),
+  );
 }

@@ -1,4 +1,4 @@
-import { MONTH_MARK } from './months';
+import { MONTH_MARK, MONTH_MARKS } from './months';
 import { anyOf, raw } from './patterns';
 
 const DIGIT_FOR: Record<string, string> = {
@@ -18,7 +18,7 @@ export const digitsFor = (text: string): string =>
   text.replace(LOOKALIKE, (letter) => DIGIT_FOR[letter] ?? letter);
 
 export const DIGIT_LIKE = raw`[\d${LOOKALIKES}]`;
-const PAIR = `[0-3OQIL|Z]${DIGIT_LIKE}`;
+const PAIR = anyOf(`[0-3]${DIGIT_LIKE}`, raw`[OIL|][\dOIL|]`, raw`Z\d`);
 const PART = anyOf(PAIR, raw`\d`);
 // Of the letters that end a word, only O may open a date: TILL5/08 is the 5th.
 const FIRST_PART = anyOf(`(?<![A-Z])${PAIR}`, raw`[0-3]${DIGIT_LIKE}`, raw`O?\d`);
@@ -27,10 +27,11 @@ const FULL_YEAR = `[2Z][0OQ]${DIGIT_LIKE}${LAST_DIGIT}`;
 const YEAR = anyOf(FULL_YEAR, `[1-4Z]${LAST_DIGIT}`);
 const MARK = ' ?[/.-] ?';
 const BY_NAME = '[ /.,-]{0,2}';
+const IN_OUTLINE = raw`[\d${LOOKALIKES}${MONTH_MARKS} /.,-]`;
 
 /** Letters become digits only inside something that already has a date's outline. */
 const DATE_OUTLINE = new RegExp(
-  raw`(?=${DIGIT_LIKE}|${MONTH_MARK})` +
+  `(?=${IN_OUTLINE}{3})` +
     anyOf(
       raw`(?<!\d)${FULL_YEAR}${MARK}${PART}${MARK}[0-3OIL]${LAST_DIGIT}`,
       raw`(?<!\d)${FIRST_PART}${anyOf(`${MARK}${PART}${MARK}${YEAR}`, `${BY_NAME}${MONTH_MARK}${BY_NAME}${YEAR}`, `${MARK}${FULL_YEAR}`, `/${YEAR}`)}`,

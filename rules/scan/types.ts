@@ -27,8 +27,18 @@ export interface Shape {
   yearMayBeDay?: boolean;
   /** Digits that could as well be one number, as in `150827`, `0328` and `03.28`. */
   runTogether?: boolean;
+  /** Mended from a recogniser's damage. Typed, the same text is a mistake. */
+  damaged?: boolean;
   /** For machine-readable fields, whose position says what they are. */
   label?: DateLabel;
+}
+
+/** Shapes that are tried only where their opening matches, which saves a pass over the text for each. */
+export interface ShapeFamily {
+  /** A quicker test than the opening, which most texts fail. */
+  hint?: RegExp;
+  opening: RegExp;
+  shapes: Shape[];
 }
 
 /** Positions are in the normalised text. */

@@ -80,7 +80,7 @@ export const ENGLISH_LABELS: [DateLabel, string[]][] = [
       'VA[L1I][I1L]D(?:ITY)?(?! FOR| ONLY| AT)',
       'MATUR(?:ITY|ES)',
       `GOOD ${UNTIL}`,
-      wholeWord('BB[ED]?', 'E[KY]P', 'EX[FR]?', 'ENDS?', 'ENDING', 'D O E', 'MHD'),
+      wholeWord('BB[ED]?', 'E[KY]P', 'EX[FR]?', 'ENDS?', 'ENDING', 'D O E', raw`E\.D`, 'MHD'),
     ],
   ],
   [
@@ -89,7 +89,7 @@ export const ENGLISH_LABELS: [DateLabel, string[]][] = [
       `${anyOf('MF[GD6]', 'PK[DG]', 'MANUFACTUR(?:ED|ING|E(?![DR]))', 'PACK(?:ED|ING|AGING|AGED)', 'PRODUC(?:ED|TION)')}${NOT_THE_MAKER}`,
       `(?:PACK|PROD|MF) ${DATE_WORD}`,
       'MADE ON',
-      wholeWord('PROD?', 'PRD', 'PD', '[AHN]?FG', '[HN]FD', 'M[EP][GD]', 'D O M'),
+      wholeWord('PROD?', 'PRD', 'PD', '[AHN]?FG', '[HN]FD', 'M[EP][GD]', 'D O M', raw`M\.D`),
     ],
   ],
   ['born', ['BIRTH', wholeWord('BORN', 'D [O0] B')]],
@@ -173,9 +173,9 @@ export const HINDI_AND_BENGALI_LABELS: [DateLabel, string[]][] = [
 
 /** Words too common to mean anything unless the date comes straight after them. */
 export const LEADING_WORDS: [DateLabel, RegExp][] = [
-  ['expiry', new RegExp(raw`${anyOf(UNTIL, raw`\bTO`, raw`\bE(?= ?[:.])`)}(?: DATE)?[\s.:-]{0,4}$`)],
+  ['expiry', new RegExp(raw`${anyOf(UNTIL, '@', raw`\bE(?= ?[:.])`)}(?: DATE)?[\s.:-]{0,4}$`)],
   ['due', /BEFORE[\s.:-]{0,4}$/],
-  ['made', /(?:^|\s)[MP] ?:\s?$/],
+  ['made', /(?:^|\s)(?:[MP] ?:\s?|#)$/],
 ];
 
 /** Hindi and Bengali put "until", "by" and "from" after the date. */
@@ -236,6 +236,8 @@ export const NUMBER_NAME = anyOf(
   ),
   '[#₹৳$]',
   'संख्या',
+  'सं',
+  'क्र',
   'नंबर',
   'क्रमांक',
   'नं',

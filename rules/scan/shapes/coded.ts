@@ -1,8 +1,8 @@
 import { CLAIMED, raw } from '../patterns';
 import { yearMonth, yearMonthDay } from '../readings';
 import { digitsFor, DIGIT_LIKE } from '../slips';
-import type { Readings, Shape } from '../types';
-import { PADDED_DAY, PADDED_MONTH, shape, SHORT_YEAR } from './parts';
+import type { Readings } from '../types';
+import { family, PADDED_DAY, PADDED_MONTH, shape, SHORT_YEAR } from './parts';
 
 const CHECK_WEIGHTS = [7, 3, 1, 7, 3, 1];
 
@@ -23,9 +23,14 @@ const barcodeField = (year: string, month: string, date: string): Readings =>
   date === '00' ? yearMonth(year, month) : yearMonthDay(year, month, date);
 const BARCODE_DATE = ` ?${SHORT_YEAR}${PADDED_MONTH}${PADDED_DAY}`;
 
-export const CODED_SHAPES: Shape[] = [
-  shape('clear', `(?<=${FIELD}${SEX})(${FIELD})`, checkedField, { label: 'expiry' }),
-  shape('clear', `(${FIELD})(?=${SEX}${CLAIMED}{7})`, checkedField, { label: 'born' }),
-  shape('clear', raw`\(1[57]\)${BARCODE_DATE}`, barcodeField, { label: 'expiry' }),
-  shape('clear', raw`\(1[13]\)${BARCODE_DATE}(?!\d)`, barcodeField, { label: 'made' }),
-];
+/** Dates printed for machines to read. */
+export const CODED = family(
+  raw`${SEX}${FIELD}|${FIELD}${SEX}|\(1`,
+  [
+    shape('clear', `(?<=${FIELD})${SEX}(${FIELD})`, checkedField, { label: 'expiry' }),
+    shape('clear', `(${FIELD})(?=${CLAIMED})`, checkedField, { label: 'born' }),
+    shape('clear', raw`\(1[57]\)${BARCODE_DATE}`, barcodeField, { label: 'expiry' }),
+    shape('clear', raw`\(1[13]\)${BARCODE_DATE}(?!\d)`, barcodeField, { label: 'made' }),
+  ],
+  /[\dO][MFX<][\dO]{2}|\(1\d\)/,
+);

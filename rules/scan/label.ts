@@ -2,7 +2,7 @@ import type { Day } from '../day';
 import { type Caption, captionsBetween, touches } from './captions';
 import { namesLength } from './lengths';
 import type { DateLabel, PrintedDate } from './types';
-import { LEADING_WORDS, TRAILING_WORDS } from './vocabulary';
+import { LEADING_WORDS, THEN_DISCOUNT, TRAILING_WORDS } from './vocabulary';
 
 // Distances, in characters.
 const HEADER_REACH = 120;
@@ -39,7 +39,9 @@ function rowsOf(text: string, dates: PrintedDate[]): Row[] {
 
 /** One label for each date, where the captions are a header row or a column of their own. */
 function headerLabels(text: string, { captions, dates }: Row): DateLabel[] | null {
-  const header = captions.slice(-dates.length);
+  // A label said twice is a translation, or heads a column left empty.
+  const distinct = captions.filter(({ label }, index) => label !== captions[index + 1]?.label);
+  const header = (distinct.length < dates.length ? captions : distinct).slice(-dates.length);
   const [first, last] = [header[0], header[dates.length - 1]];
   if (!first || !last || first === last) return null;
   const sharesLineWithDate = (caption: Caption) => linesBetween(text, caption.end, dates[0].start) === 0;
@@ -95,6 +97,8 @@ export function labelDates(text: string, dates: PrintedDate[], today: Day): Prin
     const labels = headerLabels(text, row) ?? sharedLabels(text, row, nearestLabel(text, row, today));
     return row.dates.map((date, column) => {
       const label = date.shape.label ?? labels[column] ?? 'unlabelled';
+      if (label === 'due' && THEN_DISCOUNT.test(text.slice(date.end, date.end + CAPTION_REACH)))
+        return { ...date, label: 'discount' };
       return { ...date, label: label === 'unlabelled' ? labelFromSmallWords(text, date) : label };
     });
   });

@@ -61,7 +61,8 @@ function isDate(text: string, sighting: Sighting, previous: Sighting | undefined
   return needsNoLabel || isLabelled(text, sighting, lead);
 }
 
-const STAMP_WORD = /EXP|MF[GD]|PKD|BEST ?B|USE ?B/;
+const EXPIRY_WORD = /EXP(?![EOLR][A-Z])|BEST ?B|USE ?B/;
+const MADE_WORD = /MF[GD]|PKD/;
 const WORD = /[A-Z]{3}|N[O0]\b|[\u0900-\u09ff]/;
 
 /** A pack's stamp often has no label, or one too far off or too garbled to read. */
@@ -93,7 +94,7 @@ export function siftDates(text: string, sightings: Sighting[], today: Day): Sigh
     return dates;
 
   // With at most a past date so far, a doubtful one within a shelf life is worth offering.
-  const isPack = STAMP_WORD.test(text);
+  const isPack = EXPIRY_WORD.test(text) || (dates.length > 0 && MADE_WORD.test(text));
   if (dates.length > 0 && !isPack) return dates;
   return sightings.filter(
     (sighting) =>

@@ -55,6 +55,8 @@ const STRAY_SPACE = new RegExp(
       spaceBetween(`${BEFORE_YEAR}20[2-4]`, raw`\d${NUMBER_ENDS}`),
       spaceBetween(raw`\d[/.-][01]`, raw`\d[/.-]20\d\d`),
       spaceBetween(raw`(?<![\d,]|\d\.)0`, raw`[1-9][/.-](?:\d\d[/.-])?20\d\d`),
+      spaceBetween(raw`20\d\d\.[01]`, raw`\d\.\d\d`),
+      spaceBetween(raw`20\d\d\.\d\d\.[0-3]`, raw`\d${NUMBER_ENDS}`),
       // A month with a leading zero means that the day has two digits too.
       spaceBetween(raw`(?<![\d,]|\d\.)[1-3]`, raw`\d[/.-]0\d[/.-]20\d\d`),
     ),

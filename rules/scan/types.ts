@@ -29,7 +29,7 @@ export interface Shape {
   runTogether?: boolean;
   /** Mended from a recogniser's damage. Typed, the same text is a mistake. */
   damaged?: boolean;
-  /** For machine-readable fields, whose position says what they are. */
+  /** For dates whose position or symbol says what they are. */
   label?: DateLabel;
 }
 

@@ -8,6 +8,7 @@ export const DATE_WORD = anyOf('DA[TLI1]ED?', 'DT', 'तिथि', 'तार�
 export const UNTIL = anyOf('TILL?', 'UNTILL?', 'UP T[O0]', 'THRU', 'THROUGH');
 const BY = anyOf('BY', '(?:ON OR )?BEFORE', UNTIL);
 const NOT_THE_MAKER = `(?! ${anyOf('BY', 'L[I1]', 'L N', 'IN', 'AT', 'FOR', 'UNIT', 'AND MA', '& M')})`;
+const SUM_OWED = anyOf('AMOUNT', 'AMT', 'TOTAL', 'BALANCE', 'MINIMUM');
 const PAST = anyOf('PREV(?:IOUS)?', 'EXPIRING POLICY', 'LAST(?! DA| DT)');
 
 /** Where two lists match at the same place, the earlier one wins. */
@@ -59,7 +60,7 @@ export const ENGLISH_LABELS: [DateLabel, string[]][] = [
     'due',
     [
       `DUE ${anyOf(DATE_WORD, 'ON', 'BY')}`,
-      `${wholeWord('DUE')}(?! TO)`,
+      `${wholeWord('DUE')}(?! TO| AM)(?<!${SUM_OWED} DUE)`,
       `${anyOf('PAY(?:ABLE|MENT)?', 'BE PAID', 'RENEW', 'RECHARGE', 'RETURN', 'REFILL')} ${BY}`,
       'PAYABLE ON',
       'ON OR BEFORE',
@@ -140,7 +141,7 @@ export const HINDI_AND_BENGALI_LABELS: [DateLabel, string[]][] = [
   [
     'due',
     [
-      'देय',
+      'देय(?!क)',
       'अंतिम',
       'अन्तिम',
       'नियत',
@@ -161,7 +162,7 @@ export const HINDI_AND_BENGALI_LABELS: [DateLabel, string[]][] = [
   [
     'billed',
     [
-      `(?:बिल|चालान|रसीद)(?: की)? ${DATE_WORD}`,
+      `(?:बिल|देयक|चालान|रसीद)(?: की)? ${DATE_WORD}`,
       'खरीद',
       'क्रय',
       `(?:বিল|চালান)(?:ের)? ${DATE_WORD}`,
@@ -173,9 +174,9 @@ export const HINDI_AND_BENGALI_LABELS: [DateLabel, string[]][] = [
 
 /** Words too common to mean anything unless the date comes straight after them. */
 export const LEADING_WORDS: [DateLabel, RegExp][] = [
-  ['expiry', new RegExp(raw`${anyOf(UNTIL, '@', raw`\bE(?= ?[:.])`)}(?: DATE)?[\s.:-]{0,4}$`)],
+  ['expiry', new RegExp(raw`${anyOf(UNTIL, raw`\bE(?= ?[:.])`)}(?: DATE)?[\s.:-]{0,4}$`)],
   ['due', /BEFORE[\s.:-]{0,4}$/],
-  ['made', /(?:^|\s)(?:[MP] ?:\s?|#)$/],
+  ['made', /(?:^|\s)[MP] ?:\s?$/],
 ];
 
 /** Hindi and Bengali put "until", "by" and "from" after the date. */
@@ -184,6 +185,9 @@ export const TRAILING_WORDS: [DateLabel, RegExp][] = [
   ['expiry', /^ ?(?:तक|को समाप्त|(?:তারিখ |ইং )?পর্যন্ত)/],
   ['starts', /^ ?(?:से|থেকে|হতে)(?:\s|$)/],
 ];
+
+/** Turns "Pay by" into an early-payment date. */
+export const THEN_DISCOUNT = /^ (?:TO|FOR|AND|&) [A-Z\d% .]{0,20}(?:DISCOUNT|REBATE|SAVE)/;
 
 /** What comes before a number that only looks like a date. */
 export const NUMBER_NAME = anyOf(

@@ -1,8 +1,8 @@
 import { CLAIMED, raw } from '../patterns';
-import { yearMonth, yearMonthDay } from '../readings';
+import { monthYear, yearMonth, yearMonthDay } from '../readings';
 import { digitsFor, DIGIT_LIKE } from '../slips';
 import type { Readings } from '../types';
-import { family, PADDED_DAY, PADDED_MONTH, shape, SHORT_YEAR } from './parts';
+import { ENDS_NUMBER, family, MONTH_ONLY, PADDED_DAY, PADDED_MONTH, shape, SHORT_YEAR } from './parts';
 
 const CHECK_WEIGHTS = [7, 3, 1, 7, 3, 1];
 
@@ -22,15 +22,19 @@ const SEX = '[MFX<]';
 const barcodeField = (year: string, month: string, date: string): Readings =>
   date === '00' ? yearMonth(year, month) : yearMonthDay(year, month, date);
 const BARCODE_DATE = ` ?${SHORT_YEAR}${PADDED_MONTH}${PADDED_DAY}`;
+const STAMPED_MONTH = raw` ?${PADDED_MONTH}/([2-4]\d)${ENDS_NUMBER}`;
 
-/** Dates printed for machines to read. */
+/** Dates that a position or a symbol labels. */
 export const CODED = family(
-  raw`${SEX}${FIELD}|${FIELD}${SEX}|\(1`,
+  raw`${SEX}${FIELD}|${FIELD}${SEX}|\(1|[#@]`,
   [
     shape('clear', `(?<=${FIELD})${SEX}(${FIELD})`, checkedField, { label: 'expiry' }),
     shape('clear', `(${FIELD})(?=${CLAIMED})`, checkedField, { label: 'born' }),
     shape('clear', raw`\(1[57]\)${BARCODE_DATE}`, barcodeField, { label: 'expiry' }),
     shape('clear', raw`\(1[13]\)${BARCODE_DATE}(?!\d)`, barcodeField, { label: 'made' }),
+    // Toiletries stamp `#06/26 @05/28`, and explain the symbols elsewhere.
+    shape('clear', `#${STAMPED_MONTH}(?=[^@]{0,24}@)`, monthYear, { ...MONTH_ONLY, label: 'made' }),
+    shape('clear', `@${STAMPED_MONTH}`, monthYear, { ...MONTH_ONLY, label: 'expiry' }),
   ],
-  /[\dO][MFX<][\dO]{2}|\(1\d\)/,
+  /[\dO][MFX<][\dO]{2}|\(1\d\)|@ ?\d\d\//,
 );

@@ -1,7 +1,8 @@
-import { anyOf, raw } from '../patterns';
+import { anyOf, CLOCK, raw } from '../patterns';
 import { eitherOrder, monthYear, yearMonth, yearMonthDay } from '../readings';
 import type { Shape } from '../types';
 import {
+  DAMAGED,
   DAY,
   ENDS_NUMBER,
   family,
@@ -21,7 +22,7 @@ import {
 
 // Any two digits, so that the whole of an impossible date is claimed and `45/02/2028` is not February.
 const PART = raw`(\d\d?)`;
-const MARK = raw`(?: ?[/.,-] ?|[/-]\n)`;
+const MARK = raw`(?: ?[/\\.,-][ .]?|[/-]\n)`;
 const DOT = ' ?[.,] ?';
 /** A separator that was dropped, or read as a digit or a letter. */
 const LOST_MARK = '[127IL|: ]?';
@@ -36,14 +37,13 @@ const NOT_ANOTHERS_YEAR = raw`(?<!\d[/.]|(?<!\d|\d{4}-)\d\d?${MARK}\d\d?${MARK})
 /** In `Rs 45.10, 03/2028` the paise are no day. */
 const NOT_A_PRICE = raw`(?!(?<=\d\.)\d\d, )`;
 
-const DAMAGED = { damaged: true };
 const alone = (source: string): string => `${STARTS_NUMBER}${source}${ENDS_NUMBER}`;
 
 /** With a two-digit year, both separators must agree, and only a time or a second date may touch it. */
 function shortDate(mark: string): Shape {
   const outline = raw`\d\d?${mark}\d\d?${mark}\d\d`;
-  const starts = anyOf(STARTS_NUMBER, raw`(?<=${outline}-|\d:\d\d[/-])`);
-  const ends = anyOf(ENDS_NUMBER, raw`(?=\d\d:\d\d|-${outline}(?!\d))`);
+  const starts = anyOf(STARTS_NUMBER, raw`(?<=(?<![\d/])${outline}[/,-]|\d:\d\d[/-]?)`);
+  const ends = anyOf(ENDS_NUMBER, raw`(?=\d\d:\d\d|[/,-]${outline}(?!\d))`);
   return shape('likely', `${starts}${PART}${mark}${PART}${mark}${SHORT_YEAR}${ends}`, eitherOrder);
 }
 
@@ -68,6 +68,12 @@ export const PUNCTUATED = family(raw`\d(?:[\dA-Z]?\d\d?)?${MARK}\d\d?${MARK}\d`,
     yearMonthDay,
     DAMAGED,
   ),
+  // 15/08/27 10:42
+  shape(
+    'clear',
+    `${NO_DIGIT_BEFORE}${PADDED_DAY}[/-]${PADDED_DAY}[/-]${SHORT_YEAR}(?= ${CLOCK})`,
+    eitherOrder,
+  ),
   // 15-08-27
   ...[' ?/ ?', ' ?- ?', DOT].map(shortDate),
   // 2027.08.1542 and 915/08/2027: packs print a line or lot code hard against the date.
@@ -80,7 +86,7 @@ export const PUNCTUATED = family(raw`\d(?:[\dA-Z]?\d\d?)?${MARK}\d\d?${MARK}\d`,
   // 15.08.2742
   shape(
     'faint',
-    raw`${STARTS_NUMBER}${PADDED_DAY}[/.]${PADDED_MONTH}[/.](?!19|20)${SHORT_YEAR}(?=\d)`,
+    raw`${STARTS_NUMBER}${PADDED_DAY}[/.]${PADDED_MONTH}[/.](?!19|20)${SHORT_YEAR}`,
     eitherOrder,
     DAMAGED,
   ),

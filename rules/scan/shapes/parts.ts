@@ -39,6 +39,7 @@ const UNIT = anyOf(
 export const ENDS_NUMBER = anyOf(raw`(?=[/.,-]${CLOCK})`, raw`(?!\d|[/.,:-]\d| ?%| ?${UNIT}(?![A-Z]))`);
 
 type Traits = Pick<Shape, 'monthOnly' | 'yearMayBeDay' | 'runTogether' | 'damaged' | 'label'>;
+export const DAMAGED: Traits = { damaged: true };
 export const MONTH_ONLY: Traits = { monthOnly: true };
 export const MONTH_AND_TWO_DIGITS: Traits = { monthOnly: true, yearMayBeDay: true };
 

@@ -1,6 +1,7 @@
 import { anyOf, INDIC_LETTER, raw } from './patterns';
 import type { DateLabel, Span } from './types';
-import { DATE_WORD, ENGLISH_LABELS, HINDI_AND_BENGALI_LABELS, UNTIL } from './vocabulary';
+import { DATE_WORD, ENGLISH_LABELS, GLUED_LABEL, UNTIL } from './words/english';
+import { HINDI_AND_BENGALI_LABELS, INDIC_DATE_WORD } from './words/indic';
 
 /** The words of a label, where they stand in the text. A bare "Date" is `unlabelled`. */
 export interface Caption extends Span {
@@ -12,15 +13,31 @@ const groupEach = (lists: [DateLabel, string[]][]): string =>
   anyOf(...lists.map(([, phrases]) => `(${phrases.join('|')})`));
 
 const PHRASE = anyOf(
-  `(?=[A-Z1])${groupEach(ENGLISH_LABELS)}`,
+  `(?=[A-Z]|1S)${groupEach(ENGLISH_LABELS)}`,
   `(?=${INDIC_LETTER})${groupEach(HINDI_AND_BENGALI_LABELS)}`,
 );
-const LINK_WORD = anyOf(DATE_WORD, UNTIL, 'ON', 'BY', 'TO', 'IS', 'BEFORE', 'AFTER', 'MONTH', 'की', 'करने');
+const ANY_DATE_WORD = anyOf(DATE_WORD, INDIC_DATE_WORD);
+const LINK_WORD = anyOf(
+  ANY_DATE_WORD,
+  UNTIL,
+  'ON',
+  'BY',
+  'TO',
+  'IS',
+  'BEFORE',
+  'AFTER',
+  'MONTH',
+  'की',
+  'करने',
+);
+/** Trying every phrase at every letter is slow, so inside a word only the commonly glued ones are tried. */
+const OPENING = anyOf(raw`\b(?=[A-Z1])`, `(?=${anyOf(GLUED_LABEL, INDIC_LETTER)})`);
 const CAPTION = new RegExp(
-  anyOf(`(?:DATE (?:OF )??)?${PHRASE}(?: ${LINK_WORD}(?![A-Z]{2})){0,3}`, `${DATE_WORD}(?![A-Z]{2})`).replace(
-    / \??/g,
-    raw`[\s.]{0,2}`,
-  ),
+  OPENING +
+    anyOf(
+      `(?:DATE (?:OF )??)?${PHRASE}(?: ${LINK_WORD}(?![A-Z]{2})){0,3}`,
+      `${ANY_DATE_WORD}(?![A-Z]{2})`,
+    ).replace(/ \??/g, raw`[\s.]{0,2}`),
   'g',
 );
 

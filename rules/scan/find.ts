@@ -1,4 +1,4 @@
-import { CLAIMED } from './patterns';
+import { CLAIMED, matchAt, placesOf } from './patterns';
 import { CODED } from './shapes/coded';
 import { NAMED } from './shapes/named';
 import { PUNCTUATED, WITH_FULL_YEAR, WITH_SHORT_YEAR } from './shapes/numeric';
@@ -7,21 +7,11 @@ import type { Shape, Sighting } from './types';
 /** Where two shapes fit the same digits, the earlier one has them. */
 const FAMILIES = [CODED, PUNCTUATED, NAMED, WITH_FULL_YEAR, WITH_SHORT_YEAR];
 
-function placesOf(opening: RegExp, text: string): number[] {
-  const places: number[] = [];
-  for (let match = opening.exec(text); match; match = opening.exec(text)) {
-    places.push(match.index);
-    opening.lastIndex = match.index + 1;
-  }
-  return places;
-}
-
 function sightingsAt(places: number[], shape: Shape, text: string): Sighting[] {
   const sightings: Sighting[] = [];
   let end = 0;
   for (const start of places) {
-    shape.pattern.lastIndex = start;
-    const match = start >= end && shape.pattern.exec(text);
+    const match = start >= end && matchAt(shape.pattern, text, start);
     if (!match) continue;
     const [printed, first = '', second = '', third = ''] = match;
     end = start + printed.length;
@@ -42,7 +32,7 @@ export function findSightings(text: string): Sighting[] {
   const found: Sighting[] = [];
   let unclaimed = text;
   for (const { hint, opening, shapes } of FAMILIES) {
-    let places = !hint || hint.test(text) ? placesOf(opening, unclaimed) : [];
+    let places = !hint || hint.test(unclaimed) ? placesOf(opening, unclaimed) : [];
     for (const shape of shapes) {
       if (places.length === 0) break;
       const sightings = sightingsAt(places, shape, unclaimed);

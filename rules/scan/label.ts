@@ -2,7 +2,7 @@ import type { Day } from '../day';
 import { type Caption, captionsBetween, touches } from './captions';
 import { namesLength } from './lengths';
 import type { DateLabel, PrintedDate } from './types';
-import { LEADING_WORDS, THEN_DISCOUNT, TRAILING_WORDS } from './vocabulary';
+import { LEADING_WORDS, THEN_DISCOUNT, TRAILING_WORDS } from './words/context';
 
 // Distances, in characters.
 const HEADER_REACH = 120;

@@ -1,4 +1,5 @@
 import { addDays, addMonths, type Day, LAST_YEAR, lastDayOf, monthOf, yearOf } from '../day';
+import { memoize } from '../memoize';
 import { anyOf, raw } from './patterns';
 import type { DateLabel, FoundDate, PrintedDate } from './types';
 
@@ -98,7 +99,7 @@ function endOf({ date, shape }: PrintedDate, printedCount: string, unit: RegExpE
 /** The expiries that a start and a length give, as in "best before 18 months from mfg". A printed one overrules them. */
 export function workedOutExpiries(text: string, dates: PrintedDate[], today: Day): FoundDate[] {
   if (dates.length === 0 || dates.some(({ date, label }) => date && label === 'expiry')) return [];
-  const starts = PURPOSES.map((each) => startFor(each, dates, today));
+  const startOf = memoize((each: Purpose) => startFor(each, dates, today) ?? null);
   const expiries: FoundDate[] = [];
   for (let unit = UNIT.exec(text); unit; unit = UNIT.exec(text)) {
     const lead = text.slice(Math.max(0, unit.index - REACH), unit.index);
@@ -107,7 +108,8 @@ export function workedOutExpiries(text: string, dates: PrintedDate[], today: Day
     const before = lead.slice(0, count.index);
     const after = text.slice(UNIT.lastIndex, UNIT.lastIndex + REACH);
     if (NO_KNOWN_START.test(`${before.split(/[.\n]/).pop()} ${after.split(/[.\n]/)[0]}`)) continue;
-    const start = starts[PURPOSES.findIndex((each) => each.before.test(before) || each.after.test(after))];
+    const stated = PURPOSES.find((each) => each.before.test(before) || each.after.test(after));
+    const start = stated && startOf(stated);
     const date = start && endOf(start, count[1], unit);
     if (date) expiries.push({ date, label: 'expiry' });
   }

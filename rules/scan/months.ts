@@ -76,9 +76,8 @@ const STAMP = anyOf(
 );
 const MARK_BEFORE_JANUARY = 0xe000;
 
-export const MONTH_MARKS = raw`\ue001-\ue00c`;
 /** Matches the one character that stands for a month's name in normalised text. */
-export const MONTH_MARK = `[${MONTH_MARKS}]`;
+export const MONTH_MARK = raw`[\ue001-\ue00c]`;
 
 /** The month of the year, from its mark or its digits. */
 export const monthNumber = (month: string): number =>

@@ -1,6 +1,6 @@
 import type { Day } from '../day';
 import { anyOf, raw } from './patterns';
-import type { DateLabel, PrintedDate } from './types';
+import type { PrintedDate } from './types';
 
 const LONGEST_RANGE_GAP = 60;
 const TIME_OF_DAY = new RegExp(

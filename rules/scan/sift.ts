@@ -1,8 +1,8 @@
 import { type Day, monthOf } from '../day';
 import { captionsBetween, touches } from './captions';
-import { raw } from './patterns';
+import { matchAt, raw } from './patterns';
 import type { DateLabel, Sighting } from './types';
-import { LEADING_WORDS, NUMBER_NAME } from './vocabulary';
+import { LEADING_WORDS, NUMBER_NAME } from './words/context';
 
 /** How far from a sighting its context is read, in characters. */
 const REACH = 40;
@@ -21,10 +21,8 @@ function fallsWithin({ readings }: Sighting, today: Day, fromYears: number, toYe
   });
 }
 
-function isNamedNumber(text: string, { start }: Sighting): boolean {
-  AFTER_NUMBER_NAME.lastIndex = start;
-  return AFTER_NUMBER_NAME.test(text);
-}
+const isNamedNumber = (text: string, { start }: Sighting): boolean =>
+  matchAt(AFTER_NUMBER_NAME, text, start) !== null;
 
 /** Letters are often glued to `15.08.27`, but before bare or hyphenated digits they make a code. */
 const isInsideCode = (text: string, { start, end }: Sighting, lead: string): boolean =>

@@ -1,5 +1,5 @@
-import { MONTH_MARK, MONTH_MARKS } from './months';
-import { anyOf, raw } from './patterns';
+import { MONTH_MARK } from './months';
+import { anyOf, matchAt, placesOf, raw } from './patterns';
 
 const DIGIT_FOR: Record<string, string> = {
   O: '0',
@@ -27,18 +27,31 @@ const FULL_YEAR = `[2Z][0OQ]${DIGIT_LIKE}${LAST_DIGIT}`;
 const YEAR = anyOf(FULL_YEAR, `[1-4Z]${LAST_DIGIT}`);
 const MARK = ' ?[/.-] ?';
 const BY_NAME = '[ /.,-]{0,2}';
-const IN_OUTLINE = raw`[\d${LOOKALIKES}${MONTH_MARKS} /.,-]`;
 
 /** Letters become digits only inside something that already has a date's outline. */
 const DATE_OUTLINE = new RegExp(
-  `(?=${IN_OUTLINE}{3})` +
-    anyOf(
-      raw`(?<!\d)${FULL_YEAR}${MARK}${PART}${MARK}[0-3OIL]${LAST_DIGIT}`,
-      raw`(?<!\d)${FIRST_PART}${anyOf(`${MARK}${PART}${MARK}${YEAR}`, `${BY_NAME}${MONTH_MARK}${BY_NAME}${YEAR}`, `${MARK}${FULL_YEAR}`, `/${YEAR}`)}`,
-      `${MONTH_MARK}${BY_NAME}${anyOf(`${PART}${BY_NAME}${FULL_YEAR}`, YEAR)}`,
-    ),
-  'g',
+  anyOf(
+    raw`(?<!\d)${FULL_YEAR}${MARK}${PART}${MARK}[0-3OIL]${LAST_DIGIT}`,
+    raw`(?<!\d)${FIRST_PART}${anyOf(`${MARK}${PART}${MARK}${YEAR}`, `${BY_NAME}${MONTH_MARK}${BY_NAME}${YEAR}`, `${MARK}${FULL_YEAR}`, `/${YEAR}`)}`,
+    `${MONTH_MARK}${BY_NAME}${anyOf(`${PART}${BY_NAME}${FULL_YEAR}`, YEAR)}`,
+  ),
+  'y',
 );
+const LONGEST_OUTLINE = 13;
+/** A lookalike that touches a digit. Outlines are tried only around these, for speed. */
+const SUSPECT = new RegExp(raw`[${LOOKALIKES}](?:\d|(?<=\d.)|[OIL][/.-]\d)`, 'g');
+
+function repairLookalikes(text: string): string {
+  let repaired = '';
+  let start = 0;
+  for (const suspect of placesOf(SUSPECT, text)) {
+    for (start = Math.max(start, suspect - LONGEST_OUTLINE); start <= suspect; start += 1) {
+      const outline = start >= repaired.length && matchAt(DATE_OUTLINE, text, start)?.[0];
+      if (outline && /\d/.test(outline)) repaired += text.slice(repaired.length, start) + digitsFor(outline);
+    }
+  }
+  return repaired + text.slice(repaired.length);
+}
 
 const NUMBER_ENDS = raw`(?![\d:]|[.,/-]\d)`;
 const BEFORE_YEAR = anyOf(raw`\d[/.-]`, `${MONTH_MARK}${BY_NAME}`);
@@ -64,8 +77,4 @@ const STRAY_SPACE = new RegExp(
 );
 
 /** Undoes what recognisers do to digits: letters in their place, and spaces between them. */
-export function repairSlips(text: string): string {
-  return text
-    .replace(DATE_OUTLINE, (outline) => (/\d/.test(outline) ? digitsFor(outline) : outline))
-    .replace(STRAY_SPACE, '$1');
-}
+export const repairSlips = (text: string): string => repairLookalikes(text).replace(STRAY_SPACE, '$1');

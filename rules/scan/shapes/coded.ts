@@ -22,7 +22,7 @@ const SEX = '[MFX<]';
 const barcodeField = (year: string, month: string, date: string): Readings =>
   date === '00' ? yearMonth(year, month) : yearMonthDay(year, month, date);
 const BARCODE_DATE = ` ?${SHORT_YEAR}${PADDED_MONTH}${PADDED_DAY}`;
-const STAMPED_MONTH = raw` ?${PADDED_MONTH}/([2-4]\d)${ENDS_NUMBER}`;
+const STAMPED_MONTH = raw`${PADDED_MONTH}/([2-4]\d)${ENDS_NUMBER}`;
 
 /** Dates that a position or a symbol labels. */
 export const CODED = family(
@@ -36,5 +36,5 @@ export const CODED = family(
     shape('clear', `#${STAMPED_MONTH}(?=[^@]{0,24}@)`, monthYear, { ...MONTH_ONLY, label: 'made' }),
     shape('clear', `@${STAMPED_MONTH}`, monthYear, { ...MONTH_ONLY, label: 'expiry' }),
   ],
-  /[\dO][MFX<][\dO]{2}|\(1\d\)|@ ?\d\d\//,
+  /[MFX<(@][\dO]{2}(?<=[\dO][MFX<]..|\(1.(?=\))|@..)/,
 );

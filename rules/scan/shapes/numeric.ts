@@ -48,7 +48,7 @@ function shortDate(mark: string): Shape {
 }
 
 /** Three numbers with punctuation between them. */
-export const PUNCTUATED = family(raw`\d(?:[\dA-Z]?\d\d?)?${MARK}\d\d?${MARK}\d`, [
+export const PUNCTUATED = family(raw`\d(?:[\dA-Z]?\d\d?)?[ /\\.,-][\s/\\.,-]{0,2}\d\d?${MARK}\d`, [
   // 2027-08-15
   shape(
     'clear',
@@ -151,6 +151,7 @@ export const WITH_FULL_YEAR = family(
     // 2027-08
     shape('faint', alone(`${SUPPORTED_YEAR}${anyOf(MARK, ' ')}${PADDED_MONTH}`), yearMonth, MONTH_ONLY),
   ],
+  /20\d\d|[ /.-](?:19|21)\d\d|2100/,
 );
 
 /** Six digits or fewer, which are seldom a date. */

@@ -13,6 +13,8 @@ const CAPTIONS = {
     'Regn. Validity',
     'Cover ends on',
     'Warranty until',
+    'Warranty upto',
+    'DateofExpiry',
     'Date of maturity',
     'वैधता',
     'মেয়াদোত্তীর্ণের তারিখ',

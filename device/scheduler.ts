@@ -26,18 +26,18 @@ import { scheduleNotificationAsync } from 'expo-notifications/build/scheduleNoti
 import { setNotificationCategoryAsync } from 'expo-notifications/build/setNotificationCategoryAsync';
 import { setNotificationChannelAsync } from 'expo-notifications/build/setNotificationChannelAsync';
 import { Platform } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { Notice, PermissionStatus, ReminderScheduler } from '../services/reminders/scheduler';
 
 const CHANNEL = 'reminders';
 const ITEM_CATEGORY = 'item';
 const BUTTONS = ['renew', 'snooze'] as const;
 
-const subjectSchema = z.object({
-  itemId: z.string(),
-  dueDate: z.string(),
-  wall: z.number(),
-  revision: z.string(),
+const subjectSchema = v.object({
+  itemId: v.string(),
+  dueDate: v.string(),
+  wall: v.number(),
+  revision: v.string(),
 });
 
 function issue({ id, title, body, fireAt, subject }: Notice, trigger: NotificationTriggerInput) {
@@ -60,7 +60,7 @@ const noticeOf = ({ identifier, content }: NotificationRequest): Notice => ({
   title: content.title ?? '',
   body: content.body ?? '',
   fireAt: Number(content.data?.fireAt),
-  subject: subjectSchema.safeParse(content.data).data ?? null,
+  subject: v.is(subjectSchema, content.data) ? v.parse(subjectSchema, content.data) : null,
 });
 
 async function permissionStatus(): Promise<PermissionStatus> {

@@ -51,6 +51,10 @@ export function dayFromParts(year: number, monthOfYear: number, date: number): D
   return daysOfMonth(monthAt(year, monthOfYear))[date - 1] ?? null;
 }
 
+/** Wider than the years that can be typed, since renewals carry a date past them. */
+export const isDay = (text: string): boolean =>
+  /^[2-9]\d{3}-\d\d-\d\d$/.test(text) && dayInMonth(monthOf(text), dayOfMonth(text)) === text;
+
 /** Days since 1 January 1970. */
 export const dayNumber = memoize((day: Day): number => differenceInCalendarDays(toDate(day), epoch()));
 

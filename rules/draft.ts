@@ -1,7 +1,8 @@
+import * as v from 'valibot';
 import { amountText, readOptionalAmount } from './amount';
 import { readWholeNumber } from './digits';
 import { guessCategory } from './guessCategory';
-import { type Category, type ItemFields, itemFieldsSchema } from './item';
+import { type Category, checkFields, type ItemFields, itemFieldsSchema } from './item';
 import { readTypedDate } from './scan';
 import type { Preferences } from './settings';
 
@@ -33,7 +34,7 @@ export function blankDraft(preferences: Preferences, dueDate: string): Draft {
 
 export function draftOf(item: ItemFields, dueDate: string): Draft {
   return {
-    ...itemFieldsSchema.parse(item),
+    ...v.parse(itemFieldsSchema, item),
     dueDate,
     recurrenceDays: String(item.recurrenceDays ?? USUAL_PACK_DAYS),
     interval: String(item.interval),
@@ -45,7 +46,7 @@ export const categoryOf = (draft: Draft): Category => draft.category ?? guessCat
 
 export function readDraft(draft: Draft): { fields: ItemFields | null; invalid: DraftField[] } {
   const { recurrence } = draft;
-  const result = itemFieldsSchema.safeParse({
+  return checkFields({
     ...draft,
     category: categoryOf(draft),
     dueDate: readTypedDate(draft.dueDate),
@@ -54,10 +55,6 @@ export function readDraft(draft: Draft): { fields: ItemFields | null; invalid: D
     autoRenew: draft.autoRenew && recurrence !== 'none',
     cost: readOptionalAmount(draft.cost, draft.currency),
   });
-  return {
-    fields: result.data ?? null,
-    invalid: result.error?.issues.map(({ path }) => path[0] as DraftField) ?? [],
-  };
 }
 
 /** The entries of `after` that differ from `before`. */

@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { MAX_AMOUNT } from './amount';
 import { isCurrency } from './currency';
-import { FIRST_YEAR } from './day';
+import { isDay } from './day';
 
 export const CATEGORIES = ['warranty', 'subscription', 'insurance', 'document', 'medicine', 'other'] as const;
 export const RECURRENCES = ['none', 'monthly', 'quarterly', 'yearly', 'customDays'] as const;
@@ -17,74 +17,89 @@ export const LIMITS = {
   interval: 99,
 } as const;
 
-// SQLite's drivers cut text at a NUL, and one kind of line end keeps exports reversible.
-const text = z.string().overwrite((value) => value.replaceAll('\0', '').replace(/\r\n?/g, '\n'));
-const atMost = (limit: number) => (value: string) => value.length <= limit || [...value].length <= limit;
-const id = z.string().regex(/^[\w-]{1,64}$/);
-const day = z.iso.date().refine((value) => value >= String(FIRST_YEAR));
-const instant = z.iso.datetime();
-const amount = z.int().min(0).max(MAX_AMOUNT);
+const whole = (min: number, max: number) => v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 
-const fields = z.object({
-  title: text.trim().min(1).refine(atMost(LIMITS.title)),
-  category: z.enum(CATEGORIES),
-  dueDate: day,
-  recurrence: z.enum(RECURRENCES),
-  recurrenceDays: z.int().min(1).max(LIMITS.recurrenceDays).nullable(),
-  /** Every how many months or years a monthly or yearly item falls due. */
-  interval: z.int().min(1).max(LIMITS.interval),
-  autoRenew: z.boolean(),
-  /** In minor units of the currency. */
-  cost: amount.nullable(),
-  currency: z.string().refine(isCurrency),
-  notes: text.overwrite((value) => value.replace(/^ +/, '').trimEnd()).refine(atMost(LIMITS.notes)),
-  offsets: z
-    .array(z.int().min(0).max(LIMITS.offsetDays))
-    .max(LIMITS.offsets)
-    .refine((offsets) => new Set(offsets).size === offsets.length),
-  reminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
-});
+function text(limit: number, trim: (value: string) => string) {
+  return v.pipe(
+    v.string(),
+    // SQLite's drivers cut text at a NUL, and one kind of line end keeps exports reversible.
+    v.transform((value) => trim(value.replaceAll('\0', '').replace(/\r\n?/g, '\n'))),
+    v.check((value) => value.length <= limit || (value.length <= 2 * limit && [...value].length <= limit)),
+  );
+}
 
-const hasItsPeriod = z.refine<ItemFields>(
-  (item) => item.recurrence !== 'customDays' || item.recurrenceDays !== null,
-  { path: ['recurrenceDays'] },
-);
+const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
+const day = v.pipe(v.string(), v.check(isDay));
+const instant = v.pipe(v.string(), v.isoTimestamp());
+const amount = whole(0, MAX_AMOUNT);
+const currency = v.pipe(v.string(), v.check(isCurrency));
 
 /** What a user can enter, in the editor or through a file. */
-export const itemFieldsSchema = fields.check(hasItsPeriod);
+export const itemFieldsSchema = v.object({
+  title: v.pipe(
+    text(LIMITS.title, (value) => value.trim()),
+    v.nonEmpty(),
+  ),
+  category: v.picklist(CATEGORIES),
+  dueDate: day,
+  recurrence: v.picklist(RECURRENCES),
+  recurrenceDays: v.nullable(whole(1, LIMITS.recurrenceDays)),
+  /** Every how many months or years a monthly or yearly item falls due. */
+  interval: whole(1, LIMITS.interval),
+  autoRenew: v.boolean(),
+  /** In minor units of the currency. */
+  cost: v.nullable(amount),
+  currency,
+  notes: text(LIMITS.notes, (value) => value.replace(/^ +/, '').trimEnd()),
+  offsets: v.pipe(
+    v.array(whole(0, LIMITS.offsetDays)),
+    v.maxLength(LIMITS.offsets),
+    v.check((offsets) => new Set(offsets).size === offsets.length),
+  ),
+  reminderTime: v.pipe(v.string(), v.isoTime()),
+});
 
-export const itemSchema = fields
-  .extend({
+export const itemSchema = v.pipe(
+  v.object({
+    ...itemFieldsSchema.entries,
     id,
-    status: z.enum(STATUSES),
+    status: v.picklist(STATUSES),
     /** The date of the month that repeats return to after a shorter month. */
-    anchorDay: z.int().min(1).max(31),
-    snoozedUntil: day.nullable(),
+    anchorDay: whole(1, 31),
+    snoozedUntil: v.nullable(day),
     createdAt: instant,
     updatedAt: instant,
-  })
-  .check(hasItsPeriod);
+  }),
+  v.check(({ recurrence, recurrenceDays }) => recurrence !== 'customDays' || recurrenceDays !== null),
+);
 
 /** A renewal keeps its own cost and currency, so that a later price change leaves history alone. */
-export const renewalSchema = z.object({
+export const renewalSchema = v.object({
   id,
   itemId: id,
   previousDue: day,
   newDue: day,
-  cost: amount.nullable(),
-  currency: fields.shape.currency,
+  cost: v.nullable(amount),
+  currency,
   at: instant,
 });
 
-export const budgetSchema = z.object({ currency: fields.shape.currency, monthlyLimit: amount });
+export const budgetSchema = v.object({ currency, monthlyLimit: amount });
+
+/** The fields tidied, or the names of those that are wrong. */
+export function checkFields(entered: object): { fields: ItemFields | null; invalid: (keyof ItemFields)[] } {
+  const result = v.safeParse(itemFieldsSchema, entered);
+  if (result.success) return { fields: result.output, invalid: [] };
+  return { fields: null, invalid: result.issues.map(({ path }) => path?.[0].key as keyof ItemFields) };
+}
 
 export type Category = (typeof CATEGORIES)[number];
 export type Recurrence = (typeof RECURRENCES)[number];
 export type Status = (typeof STATUSES)[number];
-export type ItemFields = z.infer<typeof fields>;
-export type Item = z.infer<typeof itemSchema>;
-export type RenewalEvent = z.infer<typeof renewalSchema>;
-export type Budget = z.infer<typeof budgetSchema>;
+export type ItemFields = v.InferOutput<typeof itemFieldsSchema>;
+export type Item = v.InferOutput<typeof itemSchema>;
+export type RenewalEvent = v.InferOutput<typeof renewalSchema>;
+export type Budget = v.InferOutput<typeof budgetSchema>;
 
 const compare = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
 

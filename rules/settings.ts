@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { isCurrency } from './currency';
 import { itemFieldsSchema } from './item';
 
@@ -6,14 +6,14 @@ export const LANGUAGES = ['en', 'hi', 'bn'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 /** The user's choices, which travel with a backup. */
-export const preferencesSchema = z.object({
-  language: z.enum(['system', ...LANGUAGES]),
-  defaultOffsets: itemFieldsSchema.shape.offsets,
-  defaultTime: itemFieldsSchema.shape.reminderTime,
-  defaultCurrency: itemFieldsSchema.shape.currency,
+export const preferencesSchema = v.object({
+  language: v.picklist(['system', ...LANGUAGES]),
+  defaultOffsets: itemFieldsSchema.entries.offsets,
+  defaultTime: itemFieldsSchema.entries.reminderTime,
+  defaultCurrency: itemFieldsSchema.entries.currency,
 });
 
-export type Preferences = z.infer<typeof preferencesSchema>;
+export type Preferences = v.InferOutput<typeof preferencesSchema>;
 
 /** The preferences, and what is true of this phone alone. Times are epoch milliseconds. */
 export interface Settings extends Preferences {

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { addDays } from '../rules/day';
 import { type Item, type ItemFields, itemSchema, type Status } from '../rules/item';
 import {
@@ -39,7 +40,7 @@ export function createItems(store: Store, { clock, newId }: CoreAdapters) {
     const today = todayOn(clock);
     const rolled = steps.map(({ item }) => rollForward(item, today));
     return {
-      putItems: rolled.map(({ item }) => itemSchema.parse({ ...item, updatedAt: at })),
+      putItems: rolled.map(({ item }) => v.parse(itemSchema, { ...item, updatedAt: at })),
       putRenewals: [...steps, ...rolled].flatMap(({ events }) =>
         events.map((event) => ({ ...event, id: newId(), at })),
       ),

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+// The package's root would also bundle its agenda, timeline and list views.
 import Calendar from 'react-native-calendars/src/calendar';
 import type { DateData } from 'react-native-calendars/src/types';
 import { requiredContext } from '../../context/requiredContext';

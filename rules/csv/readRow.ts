@@ -1,7 +1,7 @@
 import { currencyOfAmount, readOptionalAmount } from '../amount';
 import { currencyNamed } from '../currency';
 import { guessCategory } from '../guessCategory';
-import { CATEGORIES, type ItemFields, itemFieldsSchema, type Status, STATUSES } from '../item';
+import { CATEGORIES, checkFields, type ItemFields, type Status, STATUSES } from '../item';
 import { type DateOrder, readTypedDate } from '../scan';
 import type { Preferences } from '../settings';
 import type { Column } from './columns';
@@ -51,7 +51,7 @@ export function readRow(
     ? currencyNamed(cell('currency'), usual)
     : (currencyOfAmount(cell('cost'), usual) ?? usual);
 
-  const { data, error } = itemFieldsSchema.safeParse({
+  const { fields, invalid } = checkFields({
     title: words('title'),
     category: categoryIn(cell('category'), cell('title')),
     dueDate: readTypedDate(cell('dueDate'), order),
@@ -64,13 +64,12 @@ export function readRow(
     reminderTime: preferences.defaultTime,
   });
   // Any other status, such as "Valid" or "Paid", stays active: an unwanted reminder beats a missed one.
-  if (data)
+  if (fields)
     return {
-      ...data,
+      ...fields,
       status: STATUSES.find((status) => status === cell('status').toLowerCase()) ?? 'active',
     };
 
-  const column =
-    FAULTY_COLUMNS.find((name) => error.issues.some(({ path }) => path[0] === name)) ?? 'recurrence';
+  const column = FAULTY_COLUMNS.find((name) => invalid.includes(name)) ?? 'recurrence';
   return { reason: column === 'dueDate' ? dateFault(cell(column)) : column, value: cell(column) };
 }

@@ -3,7 +3,7 @@ import type { Adapters } from '../adapters';
 import type { Core } from '../core';
 import { MEGABYTE, type OutgoingFile } from '../files';
 import { wallNow } from '../surroundings';
-import { type BackupContents, contentsSchema, writeContents } from './contents';
+import { type BackupContents, readContents, writeContents } from './contents';
 import { type Envelope, NewerBackupError, readEnvelope, seal, unseal } from './envelope';
 
 export const MIN_PASSPHRASE = 8;
@@ -68,10 +68,7 @@ export function createBackups(
 
     /** Null stands for "Cannot decrypt": a wrong passphrase and a damaged file cannot be told apart. */
     open: (envelope: Envelope, passphrase: string): Promise<BackupContents | null> =>
-      unseal(cryptography, envelope, passphrase).then(
-        (json) => contentsSchema.safeParse(json).data ?? null,
-        () => null,
-      ),
+      unseal(cryptography, envelope, passphrase).then(readContents, () => null),
 
     async restore(contents: BackupContents) {
       await store.commit(() => ({

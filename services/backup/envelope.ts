@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { type Bytes, type Cryptography, SALT_BYTES, stretch } from '../cryptography';
 
 const VERSION = 1;
@@ -7,17 +7,17 @@ const IV_BYTES = 12;
 
 export class NewerBackupError extends Error {}
 
-const newerSchema = z.object({ version: z.int().gt(VERSION), ciphertext: z.string() });
+const newerSchema = v.object({ version: v.pipe(v.number(), v.gtValue(VERSION)), ciphertext: v.string() });
 
-const envelopeSchema = z.object({
-  version: z.literal(VERSION),
-  salt: z.base64().length(24),
-  iv: z.base64().length(16),
-  kdfIterations: z.int().min(200_000).max(5_000_000),
-  ciphertext: z.string(),
+const envelopeSchema = v.object({
+  version: v.literal(VERSION),
+  salt: v.pipe(v.string(), v.length(24)),
+  iv: v.pipe(v.string(), v.length(16)),
+  kdfIterations: v.pipe(v.number(), v.integer(), v.minValue(200_000), v.maxValue(5_000_000)),
+  ciphertext: v.string(),
 });
 
-export type Envelope = z.infer<typeof envelopeSchema>;
+export type Envelope = v.InferOutput<typeof envelopeSchema>;
 
 async function keyFrom(cryptography: Cryptography, passphrase: string, salt: Bytes, iterations: number) {
   const bits = await stretch(cryptography, passphrase, salt, iterations);
@@ -51,8 +51,8 @@ export async function seal(
 /** Throws unless the file is an envelope that is safe to spend time on. */
 export function readEnvelope(file: Bytes): Envelope {
   const json = jsonIn(file);
-  if (newerSchema.safeParse(json).success) throw new NewerBackupError('The backup is from a newer version');
-  return envelopeSchema.parse(json);
+  if (v.is(newerSchema, json)) throw new NewerBackupError('The backup is from a newer version');
+  return v.parse(envelopeSchema, json);
 }
 
 /** The JSON inside. Rejects on a wrong passphrase or any damage. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { afterFailure, NO_LOCKOUT, PIN_LENGTH, waitEnd } from '../../rules/lockout';
 import type { Adapters } from '../adapters';
 import { SALT_BYTES, stretch } from '../cryptography';
@@ -7,17 +7,17 @@ import { createSignal, type Signal } from '../signal';
 
 const ITERATIONS = 200_000;
 
-const pinSchema = z.string().regex(/^\d+$/).min(PIN_LENGTH.min).max(PIN_LENGTH.max);
+const pinSchema = v.pipe(v.string(), v.digits(), v.minLength(PIN_LENGTH.min), v.maxLength(PIN_LENGTH.max));
 
-const recordSchema = z.object({
-  pinHash: z.string(),
-  pinSalt: z.string(),
-  failedAttempts: z.int(),
-  lockUntil: z.number().nullable(),
-  usesBiometrics: z.boolean(),
+const recordSchema = v.object({
+  pinHash: v.string(),
+  pinSalt: v.string(),
+  failedAttempts: v.number(),
+  lockUntil: v.nullable(v.number()),
+  usesBiometrics: v.boolean(),
 });
 
-type PinRecord = z.infer<typeof recordSchema>;
+type PinRecord = v.InferOutput<typeof recordSchema>;
 
 /** The PIN and its lockout, which live only in the secure store. */
 export function createPin({ security, cryptography, clock }: Adapters) {
@@ -48,7 +48,7 @@ export function createPin({ security, cryptography, clock }: Adapters) {
     load: () =>
       queue(async () => {
         const stored = await security.readSecret();
-        record.set(stored === null ? null : recordSchema.parse(JSON.parse(stored)));
+        record.set(stored === null ? null : v.parse(recordSchema, JSON.parse(stored)));
         await settleWait();
       }),
 
@@ -70,7 +70,7 @@ export function createPin({ security, cryptography, clock }: Adapters) {
     set: (pin: string) =>
       queue(async () => {
         const pinSalt = cryptography.toBase64(cryptography.randomBytes(SALT_BYTES));
-        const pinHash = await hash(pinSchema.parse(pin), pinSalt);
+        const pinHash = await hash(v.parse(pinSchema, pin), pinSalt);
         await keep({
           ...NO_LOCKOUT,
           pinSalt,

@@ -1,4 +1,4 @@
-import { contentsSchema, writeContents } from '../../services/backup/contents';
+import { readContents, writeContents } from '../../services/backup/contents';
 import { variedFields } from '../support/variedItems';
 import { dueOn, renewed, shift } from './model';
 
@@ -84,7 +84,7 @@ export const ACTIONS = {
     return {
       async perform({ store }) {
         const text = await store.database((sql) => writeContents(sql, store.household.get().settings));
-        world.backup = { items, language, contents: contentsSchema.parse(JSON.parse(text)) };
+        world.backup = { items, language, contents: readContents(JSON.parse(text)) };
       },
     };
   },

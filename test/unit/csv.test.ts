@@ -3,7 +3,7 @@ import { dateOrderOf } from '../../rules/csv/dateOrder';
 import { planImport } from '../../rules/csv/planImport';
 import { readSheet } from '../../rules/csv/sheet';
 import { writeCsv } from '../../rules/csv/writeCsv';
-import { itemFieldsSchema } from '../../rules/item';
+import { checkFields } from '../../rules/item';
 import { initialSettings } from '../../rules/settings';
 import { anyItem } from '../support/arbitraries';
 import { everyDays, itemOf } from '../support/items';
@@ -40,7 +40,7 @@ test('importing an export gives every column back, twins included, and nothing t
       anyText,
       fc.constantFrom('active', 'done', 'archived'),
       (item, title, typedNotes, status) => {
-        const { notes } = itemFieldsSchema.parse({ ...item, notes: typedNotes });
+        const { notes } = checkFields({ ...item, notes: typedNotes }).fields;
         const twins = [0, 1].map(() => ({ ...item, title: `${title}.`.trim(), notes, status }));
         const file = writeCsv(twins);
         const { toAdd } = imported(file);

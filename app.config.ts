@@ -84,6 +84,8 @@ const config: ExpoConfig = {
     ['./plugins/withoutIosBackup', { appGroup }],
     './plugins/withDebugInternet',
     ['./plugins/withAndroidStrings', locales.en.android],
+    // Without scenes, an app built with Xcode 27 stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-dev-client', { addGeneratedScheme: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: navy }],
     ['expo-localization', { supportedLocales: Object.keys(locales) }],

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { Files } from '../services/files';
 
 const EXPORTS = 'Exports';
@@ -32,7 +33,11 @@ export const files: Files = {
 
   async pick(maxBytes) {
     // Any type, because providers disagree on what a CSV or a backup is.
-    const { assets } = await getDocumentAsync({ type: '*/*' });
+    const { assets } = await getDocumentAsync({
+      type: '*/*',
+      // iOS hands over a copy already, which a second one would leave behind. Android hands over the original.
+      copyToCacheDirectory: Platform.OS === 'android',
+    });
     if (!assets?.[0]) return null;
     const copy = new File(assets[0].uri);
     try {

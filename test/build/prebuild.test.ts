@@ -189,3 +189,7 @@ describe('iOS', () => {
     expect(read('ios/Dinbaki.xcodeproj/project.pbxproj')).toContain('app.dinbaki.widget');
   });
 });
+
+test('the iOS app uses scenes, which iOS 27 demands', () => {
+  expect(read('ios/Dinbaki/Info.plist')).toContain('UIApplicationSceneManifest');
+});

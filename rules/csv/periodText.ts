@@ -10,8 +10,8 @@ export function periodText({ recurrence, recurrenceDays, interval }: Period): st
 
 /** Our own forms and everyday ones, without their spaces and punctuation. */
 const FORMS: [form: RegExp, recurrence: Period['recurrence'], times?: number][] = [
-  [/^(|none|no|never|na|once|one(time|off))$/, 'none'],
-  [/^(quarter(ly)?|तिमाही|ত্রৈমাসিক)$/, 'quarterly'],
+  [/^(|none|no|never|na|once|one(time|off)|doesnotrepeat|(सिर्फ़?)?एकबार|(শুধু)?একবার)$/, 'none'],
+  [/^(quarter(ly)?|तिमाही|ত্রৈমাসিক|তিনমাস)$/, 'quarterly'],
   [/^(month(ly|s)?|मासिक|महीन[ाे]|মাস(িক|ে)?)$/, 'monthly'],
   [/^(halfyearly|semiannual(ly)?|छमाही)$/, 'monthly', 6],
   [/^(year(ly|s)?|annual(ly)?|साल(ाना)?|वार्षिक|বছর|বার্ষিক)$/, 'yearly'],
@@ -23,7 +23,7 @@ const FORMS: [form: RegExp, recurrence: Period['recurrence'], times?: number][] 
 /** `monthly:6`, `Every 28 days`, `Half-yearly`; null for anything else. */
 export function readPeriod(cell: string): Period | null {
   const text = westernDigits(cell).toLowerCase();
-  const word = text.replace(/\d+/, '').replace(/every|per|हर|প্রতি|[\s:/_-]|\.$/g, '');
+  const word = text.replace(/\d+/, '').replace(/every|per|हर|में|প্রতি|অন্তর|[\s:/_-]|\.$/g, '');
   const [, recurrence, times = 1] = FORMS.find(([form]) => form.test(word)) ?? [];
   const number = /\d+/.exec(text)?.[0];
   const takesNumber = recurrence !== 'none' && recurrence !== 'quarterly';

@@ -1,6 +1,7 @@
 import type { ItemFields } from '../item';
 import type { DateOrder } from '../scan';
 import type { Preferences } from '../settings';
+import { periodText } from './periodText';
 import { type ImportedItem, readRow, type RowFault } from './readRow';
 import type { Sheet } from './sheet';
 
@@ -10,13 +11,17 @@ export interface ImportPlan {
 }
 
 type Likeness = (item: ItemFields) => string;
-const titleAndDate: Likeness = ({ title, dueDate }) => `${dueDate} ${title.normalize('NFC').toLowerCase()}`;
+const titleOf: Likeness = ({ title }) => title.normalize('NFC').toLowerCase();
+const titleAndDate: Likeness = (item) => `${item.dueDate} ${titleOf(item)}`;
+/** Finds a repeating item again after renewals have moved its date on. */
+const titleAndPeriod: Likeness = (item) =>
+  item.recurrence === 'none' ? titleAndDate(item) : `${periodText(item)} ${item.cost} ${titleOf(item)}`;
 const inFull: Likeness = (item) => `${titleAndDate(item)}\n${item.cost} ${item.notes}`;
 
 /** Each existing item accounts for one row, the likest, so that true twins in a file both arrive, once. */
 function alreadyPresent(arriving: readonly ItemFields[], existing: readonly ItemFields[]): Set<ItemFields> {
   const paired = new Set<ItemFields>();
-  for (const likeness of [inFull, titleAndDate]) {
+  for (const likeness of [inFull, titleAndDate, titleAndPeriod]) {
     const unpaired = new Map<string, ItemFields[]>();
     for (const item of existing.filter((each) => !paired.has(each))) {
       const key = likeness(item);

@@ -2,9 +2,10 @@ import { currencyOfAmount, readOptionalAmount } from '../amount';
 import { currencyNamed } from '../currency';
 import { guessCategory } from '../guessCategory';
 import { CATEGORIES, checkFields, type ItemFields, type Status, STATUSES } from '../item';
-import { type DateOrder, readTypedDate } from '../scan';
+import type { DateOrder } from '../scan';
 import type { Preferences } from '../settings';
 import type { Column } from './columns';
+import { readDateCell } from './dateCell';
 import { unguarded } from './formulaGuard';
 import { readPeriod } from './periodText';
 import { cellIn, isFilled, type Sheet } from './sheet';
@@ -19,11 +20,18 @@ export interface RowFault {
   value: string;
 }
 
-const NO_AMOUNT = /^(-|–|n\/?a|nil)$/i;
+const NO_AMOUNT = /^(\D{0,4}[-–]|n\/?a|nil)$/i;
 
 function categoryIn(cell: string, title: string) {
   const word = cell.toLowerCase();
   return CATEGORIES.find((category) => word.startsWith(category)) ?? guessCategory(`${word} ${title}`);
+}
+
+/** The sign that an unquoted comma, as in 1,299, has pushed later cells out of their columns. */
+function strayCell(cells: string[], { headings, places }: Sheet): string | undefined {
+  if (cells.length <= headings.length) return undefined;
+  const afterCost = cells[(places.cost ?? NaN) + 1] ?? '';
+  return /^\d{2,3}(\.\d+)?$/.test(afterCost) ? afterCost : cells.slice(headings.length).find(isFilled);
 }
 
 function dateFault(cell: string) {
@@ -40,8 +48,7 @@ export function readRow(
 ): ImportedItem | RowFault {
   const words = (column: Column) => unguarded(cellIn(cells, sheet, column));
   const cell = (column: Column) => cellIn(cells, sheet, column).normalize('NFKC').trim();
-  // An unquoted comma, as in 1,299, has pushed the later cells out of their columns.
-  const extra = cells.slice(sheet.headings.length).find(isFilled);
+  const extra = strayCell(cells, sheet);
   if (extra !== undefined) return { reason: 'extraCells', value: extra };
 
   const [, headingMark = ''] =
@@ -54,7 +61,7 @@ export function readRow(
   const { fields, invalid } = checkFields({
     title: words('title'),
     category: categoryIn(cell('category'), cell('title')),
-    dueDate: readTypedDate(cell('dueDate'), order),
+    dueDate: readDateCell(cell('dueDate'), order),
     ...readPeriod(cell('recurrence')),
     autoRenew: false,
     cost: readOptionalAmount(cell('cost').replace(NO_AMOUNT, ''), currency ?? usual),

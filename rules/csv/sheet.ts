@@ -30,7 +30,7 @@ function findHeader(text: string) {
   for (const delimiter of DELIMITERS) {
     const { data } = parse<string[]>(text, { delimiter, newline: '\n', preview: ROWS_TO_SEARCH_FOR_HEADER });
     for (const [index, headings] of data.entries()) {
-      const places = placesIn(headings);
+      const places = placesIn(headings, data.slice(index + 1));
       if (places) return { delimiter, number: index + 1, headings, places };
     }
   }

@@ -67,6 +67,14 @@ test.each([
     'a purchase date before the expiry',
     'Date,Name,Expiry Date,Cost\n1/1/2026,Car,15/8/2027,1299.5\n2/1/2026,Gas,1/9/2027,',
   ],
+  [
+    'a start date and a policy number',
+    'Policy,Name,Date,Premium due date,Premium\n883,Car,1/1/26,15/8/27,1299.5\n12,Gas,2/1/26,1/9/27,₹ -',
+  ],
+  [
+    'a length under a date’s name',
+    'Appliance,Validity,Date,Cost\nCar,1 year,15/8/27,1299.5\nGas,28 days,1/9/27,',
+  ],
   ['Bengali headings and digits', 'নাম,মেয়াদ,খরচ\nCar,১৫/০৮/২০২৭,১২৯৯.৫০\nGas,১ সেপ্টেম্বর ২০২৭,'],
 ])('a sheet with %s', (_, file) => {
   expect(imported(file)).toMatchObject({
@@ -98,6 +106,8 @@ test.each([
   ['Annual', { recurrence: 'yearly' }],
   ['84 days', everyDays(84)],
   ['हर महीने', { recurrence: 'monthly' }],
+  ['Does not repeat', { recurrence: 'none' }],
+  ['28 দিন অন্তর', everyDays(28)],
   ['One-time', { recurrence: 'none' }],
 ])('the period %s', (cell, period) => {
   expect(imported(`name,date,frequency\na,1/1/28,${cell}`).toAdd).toMatchObject([period]);
@@ -140,4 +150,23 @@ test.each([
   ['tooManyRows', `name,date${'\na,1/1/28'.repeat(10_001)}`],
 ])('a file is refused as %s', (refusal, file) => {
   expect(imported(file)).toMatchObject({ refusal });
+});
+
+test('a month that a spreadsheet saved as Mar-28 is read', () => {
+  expect(datesIn('Mar-28')).toEqual(['2028-03-31']);
+});
+
+test('the price of a purchase is not a cost', () => {
+  expect(imported('Item,Price,Warranty till\nFridge,45000,1/1/29').toAdd).toMatchObject([{ cost: null }]);
+});
+
+test('an amount split by its own comma is reported', () => {
+  expect(imported('Name,Expiry,Amount,Notes\nFilms,15/08/2027,1,299,').skipped).toEqual([
+    { row: 2, reason: 'extraCells', value: '299' },
+  ]);
+});
+
+test('an item renewed since it was imported is not added again', () => {
+  const rent = itemOf({ recurrence: 'monthly' });
+  expect(imported(writeCsv([rent]), [{ ...rent, dueDate: '2027-08-01' }]).toAdd).toEqual([]);
 });

@@ -12,7 +12,5 @@ export function draftReminderDays(draft: Draft, now: WallTime): Day[] | null {
   if (!fields) return null;
   const { item } = rollForward(newItem(fields, 'draft', ''), dayOfWall(now));
   const { reminders } = planReminders([item], now, LIMITS.offsets);
-  return reminders
-    .filter(({ dueDate }) => dueDate === reminders[0]?.dueDate)
-    .map(({ wall }) => dayOfWall(wall));
+  return reminders.filter(({ dueDate }) => dueDate === item.dueDate).map(({ wall }) => dayOfWall(wall));
 }

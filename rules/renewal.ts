@@ -76,12 +76,12 @@ export function renew(item: Item, { next, paid = item.cost }: RenewalTerms, toda
 export const renewsItself = (item: Pick<Item, 'autoRenew' | 'recurrence'>): boolean =>
   item.autoRenew && item.recurrence !== 'none';
 
-/** Brings an item that renews automatically up to today, with an event for each date passed. */
+/** Brings an item that renews automatically up to today, with an event for each date passed. A snooze still stands. */
 export function rollForward(item: Item, today: Day): Renewal {
   if (item.dueDate >= today || item.status !== 'active' || !renewsItself(item)) return { item, events: [] };
   const passed = comingDates(item, item.dueDate, addDays(today, -1));
   return {
-    item: { ...advanced(item, passed.length), snoozedUntil: null },
+    item: advanced(item, passed.length),
     events: passed.map((due, index) => eventOf(item, due, dateAfterPeriods(item, index + 1), item.cost)),
   };
 }

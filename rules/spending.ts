@@ -21,26 +21,34 @@ export interface Payment {
   isPaid: boolean;
 }
 
-/** Calls `count` for every amount due in those months, paid or not. */
+/** Calls `count` once for each date of each item in those months, paid or not. */
 function eachPayment(
   { currency, thisMonth, items, renewals }: Accounts,
   [firstMonth, lastMonth]: [Month, Month],
   count: (item: Item, dueDate: Day, amount: number, isPaid: boolean) => void,
 ): void {
   const [from, to] = [firstDayOf(firstMonth), lastDayOf(lastMonth)];
-  const renewed = new Map<string, Item | null>(renewals.map(({ itemId }) => [itemId, null]));
-  for (const item of items) {
-    const { id, cost, dueDate, status } = item;
-    if (renewed.has(id)) renewed.set(id, item);
-    if (!cost || item.currency !== currency) continue;
-    if (status === 'done' && dueDate >= from && dueDate <= to) count(item, dueDate, cost, true);
-    if (status === 'active') for (const day of comingDates(item, from, to)) count(item, day, cost, false);
+  const paidByItem = new Map<string, Map<Day, RenewalEvent>>();
+  for (const renewal of renewals) {
+    const { itemId, previousDue } = renewal;
+    if (previousDue < from || previousDue > to) continue;
+    paidByItem.set(
+      itemId,
+      (paidByItem.get(itemId) ?? new Map<Day, RenewalEvent>()).set(previousDue, renewal),
+    );
   }
-  for (const { itemId, previousDue, cost, currency: paidIn } of renewals) {
-    const item = renewed.get(itemId);
-    if (!item || !cost || paidIn !== currency || previousDue < from || previousDue > to) continue;
-    if (item.status !== 'archived' || monthOf(previousDue) === thisMonth)
-      count(item, previousDue, cost, true);
+
+  for (const item of items) {
+    const { cost, dueDate, status } = item;
+    const paid = paidByItem.get(item.id);
+    paid?.forEach((renewal, day) => {
+      const stillCounts = status !== 'archived' || monthOf(day) === thisMonth;
+      if (renewal.cost && renewal.currency === currency && stillCounts) count(item, day, renewal.cost, true);
+    });
+    if (!cost || item.currency !== currency || status === 'archived') continue;
+    for (const day of comingDates(item, from, status === 'done' && dueDate < to ? dueDate : to)) {
+      if (!paid?.has(day)) count(item, day, cost, status === 'done');
+    }
   }
 }
 

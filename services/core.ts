@@ -36,8 +36,9 @@ export function createCore(store: Store, adapters: CoreAdapters): Core {
     const refresh = async (afterAbsence: boolean) => {
       stopWaiting?.();
       stopWaiting = clock.wakeAt(nextMidnight(clock), () => void refresh(false));
-      await rollOver();
+      // First, while automatic items still stand at the dates that they were reminded of.
       if (afterAbsence) absence.end().catch(system.logError);
+      await rollOver();
       await reminders.rearm();
     };
     const stopListening = system.onPresence((presence) => {

@@ -34,16 +34,14 @@ export function createItems(store: Store, { clock, newId }: CoreAdapters) {
   const lastRenewal = createSignal<Undoable | null>(null);
   const timestamp = () => new Date(clock.now()).toISOString();
 
-  /** Stamps the items and their events, rolling forward any item that renews by itself. */
+  /** A past date that the user gives an automatic item moves on to the next one, without inventing payments. */
+  const entered = (item: Item, today = todayOn(clock)) => withoutEvents(rollForward(item, today).item);
+
   function changeOf(steps: readonly Renewal[]) {
     const at = timestamp();
-    const today = todayOn(clock);
-    const rolled = steps.map(({ item }) => rollForward(item, today));
     return {
-      putItems: rolled.map(({ item }) => v.parse(itemSchema, { ...item, updatedAt: at })),
-      putRenewals: [...steps, ...rolled].flatMap(({ events }) =>
-        events.map((event) => ({ ...event, id: newId(), at })),
-      ),
+      putItems: steps.map(({ item }) => v.parse(itemSchema, { ...item, updatedAt: at })),
+      putRenewals: steps.flatMap(({ events }) => events.map((event) => ({ ...event, id: newId(), at }))),
     };
   }
 
@@ -70,21 +68,21 @@ export function createItems(store: Store, { clock, newId }: CoreAdapters) {
 
     add: (entries: readonly (ItemFields & { status?: Status })[]) =>
       store.commit(() => {
-        const now = timestamp();
+        const [now, today] = [timestamp(), todayOn(clock)];
         return changeOf(
           entries.map(({ status = 'active', ...fields }) =>
-            withoutEvents({ ...newItem(fields, newId(), now), status }),
+            entered({ ...newItem(fields, newId(), now), status }, today),
           ),
         );
       }),
 
     async edit(id: string, changes: Partial<ItemFields>) {
-      const done = await change(id, (item) => withoutEvents(editedItem(item, changes)));
+      const done = await change(id, (item) => entered(editedItem(item, changes)));
       if (!done) throw new Error('The item to edit no longer exists');
     },
 
     async setStatus(id: string, status: Status) {
-      await change(id, (item) => withoutEvents({ ...item, status, snoozedUntil: null }));
+      await change(id, (item) => entered({ ...item, status, snoozedUntil: null }));
     },
 
     remove: (id: string) => store.commit(() => ({ removeItems: [id] })),

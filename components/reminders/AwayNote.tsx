@@ -18,7 +18,10 @@ export function AwayNote({ onOpen }: { onOpen: (id: string) => void }) {
     const dueDates = new Map(reminded.map(({ id, dueDate }) => [id, dueDate]));
     return dueDates.size === 0
       ? []
-      : items.filter(({ id, dueDate, status }) => status === 'active' && dueDates.get(id) === dueDate);
+      : items.filter(
+          ({ id, dueDate, status, autoRenew }) =>
+            status === 'active' && (autoRenew ? dueDates.has(id) : dueDates.get(id) === dueDate),
+        );
   }, [items, reminded]);
 
   if (waiting.length === 0) return null;

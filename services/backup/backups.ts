@@ -19,7 +19,7 @@ export type PickedBackup = { name: string } & (
 
 export function createBackups(
   { store, today, items }: Core,
-  { files, cryptography, clock, system }: Adapters,
+  { files, cryptography, scheduler, clock, system }: Adapters,
 ) {
   async function encrypted(passphrase: string): Promise<OutgoingFile> {
     if (!isLongEnough(passphrase)) throw new Error('The passphrase is too short');
@@ -78,7 +78,8 @@ export function createBackups(
         budgets: contents.budgets,
         settings: { ...contents.settings, unbackedSince: null },
       }));
-      // The restore stands even if this fails; the next open tries again.
+      // The restore stands even if these fail.
+      await scheduler.dismissAll().catch(system.logError);
       await items.rollAutomaticRenewals().catch(system.logError);
     },
   };

@@ -1,6 +1,6 @@
 import { readContents, writeContents } from '../../services/backup/contents';
 import { variedFields } from '../support/variedItems';
-import { dueOn, renewed, shift } from './model';
+import { dueOn, entered, renewed, shift } from './model';
 
 // Each action gives what to do to the app, and the model's items once that has been saved.
 
@@ -10,7 +10,12 @@ const onItem =
     const item = world.random.pick(world.items.filter(isEligible));
     if (!item) return add(world);
     const [perform, after] = action(item, world);
-    return { perform, items: world.items.flatMap((each) => (each === item ? after : each)) };
+    return {
+      perform,
+      items: world.items
+        .flatMap((each) => (each === item ? after : each))
+        .map((each) => entered(each, world.today())),
+    };
   };
 
 const isActive = ({ status }) => status === 'active';
@@ -31,7 +36,7 @@ function add(world) {
         snoozedUntil: null,
         renewals: 0,
       })),
-    ],
+    ].map((each) => entered(each, world.today())),
   };
 }
 

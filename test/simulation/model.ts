@@ -37,9 +37,12 @@ export function renewed(item) {
 
 export function rolled(item, today) {
   return item.status === 'active' && item.autoRenew && item.dueDate < today
-    ? rolled(renewed(item), today)
+    ? rolled({ ...renewed(item), snoozedUntil: item.snoozedUntil }, today)
     : item;
 }
+
+/** What the user enters moves on likewise, but logs nothing. */
+export const entered = (item, today) => ({ ...rolled(item, today), renewals: item.renewals });
 
 /** The item's reminders after the local time `from`, for its present due date and any automatic ones to `lastDue`. */
 export function remindersOf(item, from, lastDue) {

@@ -20,7 +20,15 @@ export function launch(phone) {
   }
 
   phone.scheduler.beforeListing = async () => void run.listings++;
-  const calls = ['schedule', 'cancel', 'present', 'listPending', 'permissionStatus', 'setLabels'];
+  const calls = [
+    'schedule',
+    'cancel',
+    'present',
+    'listPending',
+    'permissionStatus',
+    'setLabels',
+    'dismissAll',
+  ];
   return Object.assign(run, {
     services: openServices({
       ...phone.adapters(),

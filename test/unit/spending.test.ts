@@ -106,3 +106,10 @@ test('marking an item paid never changes this month’s spend', () => {
     }),
   );
 });
+
+test('a paid date counts once, even if the item is moved back to it', () => {
+  const bill = itemOf({ recurrence: 'monthly', cost: 500 });
+  expect(spending([bill], { renewals: renew(bill, PLAIN_RENEWAL, bill.dueDate).events }).dueThisMonth).toBe(
+    500,
+  );
+});

@@ -70,3 +70,16 @@ test.each([
   const { store } = await start(Object.assign(await createPhone(), { regionCurrency }));
   expect(store.household.get().settings.defaultCurrency).toBe(expected);
 });
+
+test('a past date given to an automatic item, or its return from the archive, invents no payments', async () => {
+  const { phone, items, stored, store } = await startWith([
+    { dueDate: '2017-06-03', recurrence: 'monthly', autoRenew: true },
+  ]);
+  const { id } = stored()[0];
+  await items.edit(id, { dueDate: '2027-05-04' });
+  await items.setStatus(id, 'archived');
+  phone.advanceTo('2027-12-10 10:00');
+  await items.setStatus(id, 'active');
+  expect(stored()[0].dueDate).toBe('2028-01-04');
+  expect(await store.renewalsOf(id)).toEqual([]);
+});

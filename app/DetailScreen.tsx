@@ -49,7 +49,7 @@ function Detail({ item }: { item: Item }) {
               kind="gold"
               glyph="check"
               label={t('detail.markRenewed')}
-              disabled={isCooling}
+              resting={isCooling}
               onPress={() => moveOn(() => items.renew(item))}
             />
           ) : (
@@ -57,7 +57,7 @@ function Detail({ item }: { item: Item }) {
               pill
               kind="outlined"
               label={t('detail.reactivate')}
-              disabled={isCooling}
+              resting={isCooling}
               onPress={() => moveOn(() => items.setStatus(id, 'active'))}
             />
           )}
@@ -81,7 +81,7 @@ function Detail({ item }: { item: Item }) {
               label: t('detail.duplicate'),
               onPress: () => navigation.navigate('Editor', { copyOf: id, dueDate: item.dueDate }),
             },
-            item.status !== 'archived' && {
+            isActive && {
               kind: 'outlined',
               glyph: 'archive',
               label: t('detail.archive'),

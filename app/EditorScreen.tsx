@@ -13,7 +13,7 @@ import { useItem } from '../hooks/useHousehold';
 import { useTask } from '../hooks/useTask';
 import { blankDraft, differences, draftOf, readDraft } from '../rules/draft';
 import type { ItemFields } from '../rules/item';
-import type { ScreenProps } from './routes';
+import { openEditors, type ScreenProps } from './routes';
 import { useScannedDate } from './useScannedDate';
 
 export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
@@ -38,7 +38,10 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
   const isFinished = isSaved || (id !== undefined && !edited);
   const shouldLeave = useIsFocused() && isFinished;
   useEffect(() => {
-    if (shouldLeave) navigation.popToTop();
+    if (!shouldLeave) return;
+    // A notification can have brought the user here over another, half-typed item.
+    if (openEditors(navigation) > 1) navigation.goBack();
+    else navigation.popToTop();
   }, [shouldLeave, navigation]);
 
   function write(fields: ItemFields) {

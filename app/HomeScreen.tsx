@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { AddButton } from '../components/base/AddButton';
 import { Explainer } from '../components/base/Explainer';
@@ -15,6 +15,7 @@ import { AwayNote } from '../components/reminders/AwayNote';
 import { ReminderWarning } from '../components/reminders/ReminderWarning';
 import { useWording } from '../context/wording';
 import { useItems } from '../hooks/useHousehold';
+import { useItemFilter } from '../hooks/useItemFilter';
 import { useOpenItem } from '../hooks/useOpenItem';
 import { useToday } from '../hooks/useToday';
 import type { Item } from '../rules/item';
@@ -24,16 +25,11 @@ function HomeList({ items, onAdd }: { items: readonly Item[]; onAdd: () => void 
   const { t } = useWording();
   const today = useToday();
   const openItem = useOpenItem();
-  const [filter, setFilter] = useState(NO_FILTER);
+  const [filter, setFilter] = useItemFilter(items);
   const rows = useMemo(() => listItems(items, filter, today), [items, filter, today]);
   const isFiltered = isFiltering(filter);
   const next = !isFiltered && items.find(({ status, dueDate }) => status === 'active' && dueDate >= today);
   const showAll = () => setFilter(NO_FILTER);
-  const add = () => {
-    // A filter left on could hide the item about to be saved.
-    showAll();
-    onAdd();
-  };
 
   return (
     <>
@@ -61,7 +57,7 @@ function HomeList({ items, onAdd }: { items: readonly Item[]; onAdd: () => void 
           )
         }
       />
-      <AddButton onPress={add} />
+      <AddButton onPress={onAdd} />
     </>
   );
 }

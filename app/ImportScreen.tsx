@@ -12,6 +12,7 @@ import { RefusedFile } from '../components/files/RefusedFile';
 import { useServices } from '../context/services';
 import { useWording } from '../context/wording';
 import { useTask } from '../hooks/useTask';
+import type { Column } from '../rules/csv/columns';
 import { dateOrderOf } from '../rules/csv/dateOrder';
 import { planImport } from '../rules/csv/planImport';
 import { cellIn, type Sheet, unusedHeadings } from '../rules/csv/sheet';
@@ -32,6 +33,7 @@ function ImportForm({ sheet, onImported }: { sheet: Sheet & { name: string }; on
   );
   const [isImported, setImported] = useState(false);
   const count = plan.toAdd.length;
+  const headingOf = (name: Column) => cellIn(sheet.headings, sheet, name).trim();
   const unused = unusedHeadings(sheet);
 
   async function confirm() {
@@ -57,7 +59,7 @@ function ImportForm({ sheet, onImported }: { sheet: Sheet & { name: string }; on
           <Point
             glyph="table-chart"
             label={sheet.name}
-            detail={t('import.dateColumn', { name: cellIn(sheet.headings, sheet, 'dueDate').trim() })}
+            detail={t('import.columns', { title: headingOf('title'), date: headingOf('dueDate') })}
           />
           {unused.length > 0 && <Note>{t('import.unused', { names: unused.join(', ') })}</Note>}
           {column.hasNumericDates && (

@@ -18,7 +18,8 @@ import { useTask } from '../hooks/useTask';
 
 export function LockScreen({ isUnreadable }: { isUnreadable: boolean }) {
   const { t } = useWording();
-  const { lock } = useServices();
+  const { lock, arrivals } = useServices();
+  const isActionWaiting = useSignal(arrivals.waiting).some(({ act }) => act);
   const { run } = useTask();
   const usesBiometrics = useSignal(lock.pin.state)?.usesBiometrics;
   const [dialog, setDialog] = useState<'forgot' | 'erase' | null>(null);
@@ -36,7 +37,7 @@ export function LockScreen({ isUnreadable }: { isUnreadable: boolean }) {
           />
         ) : (
           <PinEntry
-            prompt={t('pin.enter')}
+            prompt={t(isActionWaiting ? 'pin.enterToFinish' : 'pin.enter')}
             onSubmit={async (pin) => ((await lock.unlock(pin)) ? undefined : t('pin.wrong'))}
           />
         )}

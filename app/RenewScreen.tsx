@@ -8,6 +8,7 @@ import { Panel } from '../components/base/Panel';
 import { StackScreen } from '../components/base/StackScreen';
 import { Tile } from '../components/base/Tile';
 import { DateField } from '../components/dates/DateField';
+import { LeaveGuard } from '../components/editor/LeaveGuard';
 import { ItemLine } from '../components/items/ItemLine';
 import { AmountField } from '../components/money/AmountField';
 import type { Glyph } from '../constants/glyphs';
@@ -31,7 +32,7 @@ const GLYPHS: Record<NextDue['kind'], Glyph> = {
   chosen: 'edit-calendar',
 };
 
-function RenewForm({ item }: { item: Item }) {
+function RenewForm({ item, isSettled }: { item: Item; isSettled: boolean }) {
   const { t, format } = useWording();
   const { items } = useServices();
   const { system } = useAdapters();
@@ -44,7 +45,8 @@ function RenewForm({ item }: { item: Item }) {
   const scan = useScannedDate(setTypedDate);
   const date = readTypedDate(typedDate);
   const paid = readOptionalAmount(typedAmount, item.currency);
-  const next: NextDue | null = kind === 'chosen' ? (date ? { kind, date } : null) : { kind };
+  const next: NextDue | null =
+    kind === 'chosen' ? (date && date > item.dueDate ? { kind, date } : null) : { kind };
 
   async function confirm() {
     setShowsErrors(true);
@@ -81,7 +83,8 @@ function RenewForm({ item }: { item: Item }) {
                 label={t('renew.newDate')}
                 value={typedDate}
                 onChange={setTypedDate}
-                wrong={showsErrors && !date}
+                wrong={showsErrors && !next}
+                objection={t('renew.tooEarly', { date: format.day(item.dueDate) })}
               />
               <Chip glyph="document-scanner" label={t('scan.title')} onPress={scan} />
             </>
@@ -98,6 +101,7 @@ function RenewForm({ item }: { item: Item }) {
           />
         </Panel>
       </Page>
+      <LeaveGuard hasChanges={!isSettled && (typedDate !== '' || paid !== item.cost)} />
     </StackScreen>
   );
 }
@@ -110,5 +114,5 @@ export function RenewScreen({ navigation, route }: ScreenProps<'Renew'>) {
   useEffect(() => {
     if (isSettled) navigation.goBack();
   }, [isSettled, navigation]);
-  return item ? <RenewForm item={item} /> : null;
+  return item ? <RenewForm item={item} isSettled={isSettled} /> : null;
 }

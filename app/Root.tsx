@@ -23,6 +23,7 @@ import { Navigator } from './Navigator';
 function Running({ services }: { services: Services }) {
   useEffect(() => services.lock.guard(), [services]);
   useEffect(() => services.keepCurrent(), [services]);
+  useEffect(() => services.arrivals.listen(), [services]);
   return (
     <ServicesContext value={services}>
       <WordingProvider language={useSignal(services.language)}>

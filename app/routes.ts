@@ -31,8 +31,12 @@ export type StackRoutes = {
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 
-export const goHome = (navigation: Pick<ScreenProps<'Tabs'>['navigation'], 'popTo'>) =>
-  navigation.popTo('Tabs', { screen: 'Home' });
+type Navigation = Pick<ScreenProps<'Tabs'>['navigation'], 'popTo' | 'getState'>;
+
+export const openEditors = (navigation: Navigation): number =>
+  navigation.getState().routes.filter(({ name }) => name === 'Editor').length;
+
+export const goHome = (navigation: Navigation) => navigation.popTo('Tabs', { screen: 'Home' });
 
 declare global {
   // React Navigation's own way to type `useNavigation`.

@@ -1,54 +1,27 @@
-import { useEffect } from 'react';
-import { useAdapters } from '../context/adapters';
+import { useEffect, useEffectEvent } from 'react';
 import { useAttempt } from '../context/attempt';
 import { useServices } from '../context/services';
-import { itemIdIn } from '../rules/links';
-import { goHome, type ScreenProps } from './routes';
-
-interface Arrival {
-  itemId: string | undefined;
-  /** What a notification's button asked for. */
-  act?: () => Promise<void>;
-}
+import { goHome, openEditors, type ScreenProps } from './routes';
 
 /** Takes the user to the item whose notification, widget row or link they tapped, once the app is unlocked. */
 export function useArrivals(navigation: ScreenProps<'Tabs'>['navigation']) {
-  const { scheduler, onLink } = useAdapters();
-  const { store, items, lock } = useServices();
+  const { store, arrivals, lock } = useServices();
   const attempt = useAttempt();
 
-  useEffect(() => {
-    const waiting: Arrival[] = [];
-
-    function show(id: string | undefined) {
-      const item = store.household.get().items.find((each) => each.id === id);
+  const admit = useEffectEvent(async () => {
+    if (lock.gate.get() !== 'open') return;
+    for (const { itemId, act } of arrivals.takeAll()) {
+      if (act) await attempt(act);
+      const item = store.household.get().items.find(({ id }) => id === itemId);
       // An open editor stays under Detail, so that a half-typed item survives.
-      if (!item || !navigation.getState().routes.some(({ name }) => name === 'Editor')) goHome(navigation);
+      if (!item || openEditors(navigation) === 0) goHome(navigation);
       if (item) navigation.navigate('Detail', { id: item.id });
     }
+  });
 
-    async function admit(...arrivals: Arrival[]) {
-      waiting.push(...arrivals);
-      if (lock.gate.get() !== 'open') return;
-      for (const { itemId: id, act } of waiting.splice(0)) {
-        if (act) await attempt(act);
-        show(id);
-      }
-    }
-
-    const subscriptions = [
-      lock.gate.subscribe(admit),
-      onLink((link) => admit({ itemId: itemIdIn(link) })),
-      scheduler.onResponse(({ action, subject }) =>
-        admit({
-          itemId: subject?.itemId,
-          act:
-            subject && action !== 'open'
-              ? () => items[action]({ id: subject.itemId, dueDate: subject.dueDate })
-              : undefined,
-        }),
-      ),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [attempt, items, lock, navigation, onLink, scheduler, store]);
+  useEffect(() => {
+    const stops = [lock.gate, arrivals.waiting].map(({ subscribe }) => subscribe(() => void admit()));
+    void admit();
+    return () => stops.forEach((stop) => stop());
+  }, [arrivals, lock]);
 }

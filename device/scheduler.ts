@@ -97,6 +97,7 @@ export function createScheduler(logError: (error: unknown) => void): ReminderSch
     present,
     cancel: cancelScheduledNotificationAsync,
     cancelAll: cancelAllScheduledNotificationsAsync,
+    dismiss: dismissNotificationAsync,
     dismissAll: dismissAllNotificationsAsync,
     listPending: async () => (await getAllScheduledNotificationsAsync()).map(noticeOf),
 
@@ -141,11 +142,9 @@ export function createScheduler(logError: (error: unknown) => void): ReminderSch
         if (answered.has(key)) return;
         answered.add(key);
         clearLastNotificationResponse();
-        // Android leaves a notification up after one of its buttons is tapped.
-        dismissNotificationAsync(request.identifier).catch(logError);
         listener({
           action: BUTTONS.find((button) => button === actionIdentifier) ?? 'open',
-          subject: noticeOf(request).subject,
+          notice: noticeOf(request),
         });
       };
       const subscription = addNotificationResponseReceivedListener(answer);

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
-const DOUBLE_TAP_MS = 600;
+const DOUBLE_TAP_MS = 500;
 
-/** True for the length of a double tap after `begin`. */
-export function useCooldown(): [isCooling: boolean, begin: () => void] {
-  const [isCooling, setCooling] = useState(false);
+/** True for the length of a double tap after `begin`, so that the second tap cannot hit what the first one revealed. */
+export function useCooldown({ fromMount = false } = {}): [isCooling: boolean, begin: () => void] {
+  const [isCooling, setCooling] = useState(fromMount);
   useEffect(() => {
     if (!isCooling) return;
     const timer = setTimeout(() => setCooling(false), DOUBLE_TAP_MS);

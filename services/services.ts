@@ -1,4 +1,5 @@
 import type { Adapters } from './adapters';
+import { createArrivals } from './arrivals';
 import { createBackups } from './backup/backups';
 import { createCore } from './core';
 import { createEraser } from './erase';
@@ -26,6 +27,7 @@ async function build(phone: Adapters) {
     ...core,
     lock,
     widget,
+    arrivals: createArrivals(core, adapters),
     money: createMoney(store),
     backups: createBackups(core, adapters),
     exchange: createExchange(core, files),

@@ -12,7 +12,7 @@ export function AddButton({ onPress }: { onPress: () => void }) {
   return (
     <Touchable
       aria-label={useWording().t('common.add')}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         layout.centre,
         styles.button,

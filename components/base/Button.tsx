@@ -19,6 +19,7 @@ export interface ButtonProps {
   small?: boolean;
   busy?: boolean;
   disabled?: boolean;
+  resting?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -38,14 +39,16 @@ export function Button({
   small,
   busy,
   disabled,
+  resting,
   style,
 }: ButtonProps) {
   const palette = usePalette();
   const { fill, border = fill, ink } = looks(palette)[kind];
   return (
     <Touchable
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={disabled || busy}
+      resting={resting}
       aria-busy={busy}
       style={[
         layout.row,

@@ -16,16 +16,18 @@ interface Props {
   glyph?: Glyph;
   endGlyph?: Glyph;
   spokenAs?: string;
+  resting?: boolean;
 }
 
-export function Chip({ label, onPress, chosen, caption, glyph, endGlyph, spokenAs }: Props) {
+export function Chip({ label, onPress, chosen, caption, glyph, endGlyph, spokenAs, resting }: Props) {
   const palette = usePalette();
   return (
     <Touchable
       role={chosen === undefined ? 'button' : 'radio'}
       aria-checked={chosen}
+      resting={resting}
       aria-label={spokenAs}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         layout.row,
         styles.chip,

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useId, useLayoutEffect } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useId, useLayoutEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../../constants/theme';
@@ -6,6 +6,7 @@ import { useAdapters } from '../../context/adapters';
 import { useSetOverlay } from '../../context/overlays';
 import { usePalette } from '../../context/palette';
 import { useWording } from '../../context/wording';
+import { useCooldown } from '../../hooks/useCooldown';
 import { useGutter } from '../../hooks/useGutter';
 import type { ButtonProps } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -27,7 +28,10 @@ function DialogCard({ title, text, onClose, closeLabel, confirm, children }: Pro
   const { top, bottom } = useSafeAreaInsets();
   const { system } = useAdapters();
   const padding = useGutter();
-  useEffect(() => system.onBackPress(onClose), [system, onClose]);
+  const [resting] = useCooldown({ fromMount: confirm?.kind === 'danger' });
+  // Subscribed once: the newest handler wins, and a lock that comes up later must stay the newest.
+  const close = useEffectEvent(onClose);
+  useEffect(() => system.onBackPress(() => close()), [system]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: scrim }]}>
@@ -46,7 +50,7 @@ function DialogCard({ title, text, onClose, closeLabel, confirm, children }: Pro
             <ButtonRow
               buttons={[
                 { kind: 'outlined', label: closeLabel ?? t('common.cancel'), onPress: onClose },
-                confirm ?? false,
+                confirm ? { ...confirm, resting } : false,
               ]}
             />
           </ScrollView>

@@ -19,7 +19,7 @@ export function IconButton({ glyph, label, onPress, filled, disabled }: Props) {
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={disabled}
       style={[layout.centre, styles.button, filled && { backgroundColor: sky }]}
     >

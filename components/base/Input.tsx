@@ -4,6 +4,7 @@ import { fontFamily, scriptOf } from '../../constants/fonts';
 import { radius, space, TOUCH_SIZE, TYPE } from '../../constants/theme';
 import { usePalette } from '../../context/palette';
 import { useWording } from '../../context/wording';
+import { useIsCovered } from './Covered';
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -30,6 +31,9 @@ export function Input({ label, wrong, start, end, style, onFocus, onBlur, ...res
       {start && <View style={styles.start}>{start}</View>}
       <TextInput
         aria-label={label}
+        readOnly={useIsCovered()}
+        // A box that scrolls by itself stops iOS from bringing it above the keyboard.
+        scrollEnabled={false}
         autoComplete="off"
         importantForAutofill="no"
         placeholderTextColor={palette.quiet}

@@ -7,12 +7,13 @@ import { Touchable } from './Touchable';
 
 export interface LinkProps {
   label: string;
+  resting?: boolean;
   onPress: () => void;
 }
 
-export function Link({ label, onPress }: LinkProps) {
+export function Link({ label, ...touch }: LinkProps) {
   return (
-    <Touchable onPress={() => onPress()} style={[layout.centre, styles.link]}>
+    <Touchable {...touch} style={[layout.centre, styles.link]}>
       {/* A border, because Android cannot colour an underline. */}
       <Text variant="emphasis" centred style={[styles.underline, { borderColor: usePalette().gold }]}>
         {label}

@@ -23,7 +23,7 @@ export function Tile({ label, caption, glyph, tone = 'warranty', chosen, onPress
     <Touchable
       role="radio"
       aria-checked={chosen}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         layout.row,
         styles.tile,

@@ -1,13 +1,23 @@
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { useIsCovered } from './Covered';
 
-type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
+  /** Disabled for too short a moment to be worth showing. */
+  resting?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
 
 /** Anything that can be tapped: it has a role, and shows that it is pressed or disabled. */
-export function Touchable({ style, role = 'button', ...rest }: Props) {
+export function Touchable({ onPress, style, role = 'button', disabled, resting, ...rest }: Props) {
+  const isCovered = useIsCovered();
   return (
     <Pressable
       role={role}
-      style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
+      onPress={() => onPress()}
+      disabled={disabled || resting || isCovered}
+      focusable={!isCovered}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />
   );

@@ -15,10 +15,12 @@ interface Props {
   value: string;
   onChange: (text: string) => void;
   wrong: boolean;
+  /** Why a date that can be read will not do. */
+  objection?: string;
   ref?: Ref<TextInput>;
 }
 
-export function DateField({ label, value, onChange, wrong, ref }: Props) {
+export function DateField({ label, value, onChange, wrong, objection, ref }: Props) {
   const { t, format } = useWording();
   const today = useToday();
   const [pickerMonth, setPickerMonth] = useState<number | null>(null);
@@ -46,7 +48,7 @@ export function DateField({ label, value, onChange, wrong, ref }: Props) {
         autoCorrect={false}
         keyboardType="numbers-and-punctuation"
         hint={day ? echo(day) : t('dates.hint')}
-        error={wrong && t('dates.error')}
+        error={wrong && (day ? objection : t('dates.error'))}
         end={
           <IconButton
             glyph="calendar-today"

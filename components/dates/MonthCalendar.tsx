@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '../../constants/theme';
 import { useWording } from '../../context/wording';
 import { FIRST_YEAR, LAST_YEAR, type Month, monthAt } from '../../rules/day';
@@ -21,6 +21,7 @@ export function MonthCalendar({
   const show = (next: Month) => {
     setJumping(false);
     onMonthChange(next);
+    AccessibilityInfo.announceForAccessibility(format.month(next));
   };
   return (
     <View style={layout.tight}>
@@ -37,7 +38,7 @@ export function MonthCalendar({
           onPress={() => setJumping(!isJumping)}
           style={[layout.fill, layout.centre, styles.bar]}
         >
-          <Text variant="button" centred aria-live="polite" style={layout.shrink}>
+          <Text variant="button" centred style={layout.shrink}>
             {format.month(month)}
           </Text>
           <Icon glyph={isJumping ? 'arrow-drop-up' : 'arrow-drop-down'} />

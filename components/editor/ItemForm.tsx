@@ -62,6 +62,7 @@ export function ItemForm({ form, ref, onScan, children }: Props) {
             onChangeText={(title) => change({ title })}
             autoFocus={isBlank}
             enterKeyHint="next"
+            submitBehavior="submit"
             onSubmitEditing={() => dueDateInput.current?.focus()}
             error={isWrong('title') && t('editor.titleError', { max: LIMITS.title })}
           />

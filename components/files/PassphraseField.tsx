@@ -9,6 +9,8 @@ export function PassphraseField(props: FieldProps) {
   return (
     <Field
       secureTextEntry={!isShown}
+      // On its usual keyboard iOS curls quotes and joins hyphens, unless the text is hidden.
+      inputMode={isShown ? 'email' : 'text'}
       autoCapitalize="none"
       autoCorrect={false}
       end={

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import { useServices } from '../../context/services';
 import { useWording } from '../../context/wording';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useCooldown } from '../../hooks/useCooldown';
 import { useTask } from '../../hooks/useTask';
 import type { Item } from '../../rules/item';
 import { Icon } from '../base/Icon';
@@ -12,17 +14,21 @@ export function UndoBar({ renewed }: { renewed: Item }) {
   const { t, format } = useWording();
   const { items } = useServices();
   const { run } = useTask();
+  const [resting] = useCooldown({ fromMount: true });
+  const outcome =
+    renewed.status === 'done'
+      ? t('detail.markedDone')
+      : t('detail.renewedUntil', { date: format.day(renewed.dueDate) });
+  useAnnouncement(outcome);
   return (
     <View style={layout.spread}>
       <View style={[layout.row, layout.shrink]}>
         <Icon glyph="check-circle" ink="green" />
-        <Text variant="label" role="status" aria-live="polite" style={layout.shrink}>
-          {renewed.status === 'done'
-            ? t('detail.markedDone')
-            : t('detail.renewedUntil', { date: format.day(renewed.dueDate) })}
+        <Text variant="label" role="status" style={layout.shrink}>
+          {outcome}
         </Text>
       </View>
-      <Link label={t('detail.undo')} onPress={() => run(items.undoRenewal)} />
+      <Link resting={resting} label={t('detail.undo')} onPress={() => run(items.undoRenewal)} />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useWording } from '../../context/wording';
+import { useCooldown } from '../../hooks/useCooldown';
 import { LIMITS } from '../../rules/item';
 import type { TimeOfDay } from '../../rules/wallTime';
 import { Chip } from '../base/Chip';
@@ -20,10 +21,15 @@ interface Props {
 export function ReminderChoices({ label, offsets, time, onOffsetsChange, onTimeChange }: Props) {
   const { t, format } = useWording();
   const [dialog, setDialog] = useState<'offset' | 'time' | null>(null);
+  const [isCooling, beginCooldown] = useCooldown();
   const close = () => setDialog(null);
   const add = (offset: number) => {
     onOffsetsChange([...offsets, offset].sort((a, b) => b - a));
     close();
+  };
+  const remove = (offset: number) => {
+    beginCooldown();
+    onOffsetsChange(offsets.filter((other) => other !== offset));
   };
   const setTime = (chosen: TimeOfDay) => {
     onTimeChange(chosen);
@@ -39,7 +45,8 @@ export function ReminderChoices({ label, offsets, time, onOffsetsChange, onTimeC
             label={format.offset(offset)}
             spokenAs={t('offsets.remove', { name: format.offset(offset) })}
             endGlyph="close"
-            onPress={() => onOffsetsChange(offsets.filter((other) => other !== offset))}
+            resting={isCooling}
+            onPress={() => remove(offset)}
           />
         ))}
         {offsets.length < LIMITS.offsets ? (

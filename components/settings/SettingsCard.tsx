@@ -8,7 +8,7 @@ export function SettingsCard({ onPress, ...point }: PointProps & { onPress: () =
     <Touchable
       aria-label={point.label}
       accessibilityHint={point.detail}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={useCardStyle()}
     >
       <Point {...point} end={<Icon glyph="chevron-right" ink="quiet" />} />

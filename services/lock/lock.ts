@@ -12,7 +12,7 @@ export type Gate = 'veiled' | 'unreadable' | 'locked' | 'open';
 export type Lock = ReturnType<typeof createLock>;
 
 export function createLock({ store, language }: Core, adapters: Adapters, isOnErrand: () => boolean) {
-  const { security, scheduler, clock, system } = adapters;
+  const { security, scheduler, files, clock, system } = adapters;
   const pin = createPin(adapters);
   const hasPin = partOf(pin.state, Boolean);
   const gate = createSignal<Gate>('veiled');
@@ -27,6 +27,8 @@ export function createLock({ store, language }: Core, adapters: Adapters, isOnEr
       const away = Math.max(clock.steady() - leftAt.steady, Math.abs(clock.now() - leftAt.now));
       leftAt = null;
       gate.set(away <= GRACE_MS ? 'open' : 'locked');
+      // On iOS a share sheet stays up above the lock, so its file has to go.
+      if (away > GRACE_MS && !system.android) files.sweep().catch(system.logError);
     }
   }
 

@@ -30,7 +30,7 @@ export type NoticeAction = 'open' | 'renew' | 'snooze';
 
 export interface NoticeResponse {
   action: NoticeAction;
-  subject: Subject | null;
+  notice: Notice;
 }
 
 export interface NoticeLabels {
@@ -52,7 +52,8 @@ export interface ReminderScheduler {
   setLabels: (labels: NoticeLabels) => Promise<void>;
   /** Shows the notice at once, in place of any pending one with its id. */
   present: (reminder: Notice) => Promise<void>;
-  /** Clears the notifications already shown. */
+  /** Clears a notification already shown. */
+  dismiss: (osNotificationId: string) => Promise<void>;
   dismissAll: () => Promise<void>;
   /** Reports each tap once, the one that started the app included. */
   onResponse: (listener: (response: NoticeResponse) => void) => Unsubscribe;

@@ -134,3 +134,10 @@ test('Delete in the editor returns to Home', async () => {
   await tap('Delete');
   expectText('No items yet');
 });
+
+test('a filter left on does not hide a new item', async () => {
+  await openAppWith([{}]);
+  await choose('Done');
+  await addItem('Visa', '10 Aug 2027');
+  expect(rowTitles()).toEqual(['Laptop warranty', 'Visa']);
+});

@@ -52,8 +52,11 @@ test('nothing is drawn before the PIN, and the tap that started the app waits be
   await openApp(phone);
   expect(screen.queryAllByText(/Laptop/, { includeHiddenElements: true })).toHaveLength(0);
   expect(phone.pendingTimes()).toHaveLength(2);
+  expectText('Enter your PIN to finish that');
+  expect(phone.scheduler.shown).toHaveLength(1);
   await enterPin('1234');
   expectText('Marked as done.');
+  expect(phone.scheduler.shown).toEqual([]);
 });
 
 test('leaving locks over dialogs; a link waits, and a half-typed item survives both', async () => {

@@ -124,3 +124,20 @@ test('Reminder check shows how far reminders reach, sends a test within the 60, 
   for (const page of ['Exact alarms', 'Battery saver', 'Pause app activity if unused']) await tap(page);
   expect(phone.openedPages).toEqual(['exactAlarms', 'batterySaver', 'unusedApps']);
 });
+
+test('a new date must be later than the present one', async () => {
+  await openRenewal({});
+  type('New date', '1 Jun 2027');
+  await tap('Renew');
+  expectText('Enter a date after 1 Jul 2027.');
+});
+
+test('saving an edit reached from a notification leads back to the half-typed item under it', async () => {
+  const phone = await openAppWith([{}]);
+  await tap('Add');
+  type('Title', 'Half typ');
+  await happen(() => phone.advanceTo('2027-06-01 09:00'));
+  await happen(() => phone.scheduler.tap(phone.scheduler.shown[0]));
+  for (const step of ['Edit', 'Save', 'Back']) await tap(step);
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Half typ');
+});

@@ -39,3 +39,9 @@ test('at phone width only the app shows, and a second tab is told to wait', asyn
   await second.goto('/');
   await expect(second.getByText('The preview is open in another tab')).toBeVisible();
 });
+
+test('a double tap removes one reminder, and not the one that slides into its place', async ({ app }) => {
+  await app.open();
+  await app.addItem('Visa', '1 Jul 2027', () => app.control('Remove: 30 days before').dblclick());
+  await expect(app.pendingTimes).toHaveCount(2);
+});

@@ -131,6 +131,7 @@ export const UNTRANSLATED = [
   'Preview: use a picture file',
   'list.csv',
   'backup.json',
+  'Name',
   'Expiry',
   'Shop',
   'soon',

@@ -92,9 +92,9 @@ export class InMemoryScheduler implements ReminderScheduler {
     this.set({ dropped: this.pending.map(({ id }) => id) });
   }
 
-  tap({ id, subject }: Notice, action: NoticeAction = 'open') {
-    this.set({ shown: without(this.shown, id) });
-    this.taps.post({ action, subject });
+  tap(notice: Notice, action: NoticeAction = 'open') {
+    if (action === 'open') void this.dismiss(notice.id);
+    this.taps.post({ action, notice });
   }
 
   schedule = async (notice: Notice) => {
@@ -113,6 +113,7 @@ export class InMemoryScheduler implements ReminderScheduler {
 
   cancel = async (id: string) => this.accept({ name: 'cancel', id });
   cancelAll = async () => this.set({ pending: [], dropped: [] });
+  dismiss = async (id: string) => this.set({ shown: without(this.shown, id) });
   dismissAll = async () => this.set({ shown: [] });
   listPending = () => this.beforeListing().then(() => this.pending);
   permissionStatus = async () => this.centre.get().permission;

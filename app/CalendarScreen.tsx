@@ -36,7 +36,8 @@ const DueCalendar = memo(function DueCalendar({ items }: { items: readonly Item[
     >
       <ItemList
         rows={rows}
-        day={chosen}
+        pickedBy={chosen}
+        rowsInSight={4}
         onOpen={openItem}
         header={
           <>

@@ -10,7 +10,7 @@ import { useServices } from '../context/services';
 import { useWording } from '../context/wording';
 import { useDraft } from '../hooks/useDraft';
 import { useItem } from '../hooks/useHousehold';
-import { useTask } from '../hooks/useTask';
+import { useSoleAttempt } from '../hooks/useTask';
 import { blankDraft, differences, draftOf, readDraft } from '../rules/draft';
 import type { ItemFields } from '../rules/item';
 import { openEditors, type ScreenProps } from './routes';
@@ -21,7 +21,7 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
   const { t, format } = useWording();
   const { system } = useAdapters();
   const { store, items } = useServices();
-  const { run } = useTask();
+  const run = useSoleAttempt();
   const formView = useRef<ItemFormHandle>(null);
   const [isSaved, setSaved] = useState(false);
   const source = useItem(id ?? copyOf);

@@ -35,6 +35,8 @@ function HomeList({ items, onAdd }: { items: readonly Item[]; onAdd: () => void 
     <>
       <ItemList
         rows={rows}
+        pickedBy={filter}
+        rowsInSight={8}
         onOpen={openItem}
         header={
           <View style={layout.stack}>

@@ -14,13 +14,13 @@ import { EraseDialog } from '../components/settings/EraseDialog';
 import { useServices } from '../context/services';
 import { useWording } from '../context/wording';
 import { useSignal } from '../hooks/useSignal';
-import { useTask } from '../hooks/useTask';
+import { useSoleAttempt } from '../hooks/useTask';
 
 export function LockScreen({ isUnreadable }: { isUnreadable: boolean }) {
   const { t } = useWording();
   const { lock, arrivals } = useServices();
   const isActionWaiting = useSignal(arrivals.waiting).some(({ act }) => act);
-  const { run } = useTask();
+  const run = useSoleAttempt();
   const usesBiometrics = useSignal(lock.pin.state)?.usesBiometrics;
   const [dialog, setDialog] = useState<'forgot' | 'erase' | null>(null);
   const close = () => setDialog(null);

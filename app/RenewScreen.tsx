@@ -16,7 +16,7 @@ import { useAdapters } from '../context/adapters';
 import { useServices } from '../context/services';
 import { useWording } from '../context/wording';
 import { useItem } from '../hooks/useHousehold';
-import { useTask } from '../hooks/useTask';
+import { useSoleAttempt } from '../hooks/useTask';
 import { useToday } from '../hooks/useToday';
 import { amountText, readOptionalAmount } from '../rules/amount';
 import type { Item } from '../rules/item';
@@ -36,7 +36,7 @@ function RenewForm({ item, isSettled }: { item: Item; isSettled: boolean }) {
   const { t, format } = useWording();
   const { items } = useServices();
   const { system } = useAdapters();
-  const { run } = useTask();
+  const run = useSoleAttempt();
   const today = useToday();
   const [kind, setKind] = useState<NextDue['kind']>(item.recurrence === 'none' ? 'chosen' : 'onePeriod');
   const [typedDate, setTypedDate] = useState('');

@@ -94,7 +94,6 @@ export function checkFields(entered: object): { fields: ItemFields | null; inval
 }
 
 export type Category = (typeof CATEGORIES)[number];
-export type Recurrence = (typeof RECURRENCES)[number];
 export type Status = (typeof STATUSES)[number];
 export type ItemFields = v.InferOutput<typeof itemFieldsSchema>;
 export type Item = v.InferOutput<typeof itemSchema>;

@@ -4,7 +4,7 @@ const TRIES_A_RUN = 5;
 const FIRST_WAIT_MS = 30_000;
 
 /** Times are readings of the phone's steady clock, which setting the date cannot move. */
-export interface Lockout {
+interface Lockout {
   failedAttempts: number;
   lockUntil: number | null;
 }

@@ -2,7 +2,7 @@ import { addDays, type Day, dayInMonth, daysBetween, monthOf } from './day';
 import type { Item } from './item';
 
 export type Period = Pick<Item, 'recurrence' | 'recurrenceDays' | 'interval'>;
-export type Schedule = Period & Pick<Item, 'dueDate' | 'anchorDay'>;
+type Schedule = Period & Pick<Item, 'dueDate' | 'anchorDay'>;
 
 /** The period in months, or null for one-offs and periods counted in days. */
 export function monthsPerPeriod({ recurrence, interval }: Period): number | null {

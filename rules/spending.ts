@@ -14,7 +14,7 @@ export interface Accounts {
   renewals: readonly RenewalEvent[];
 }
 
-export interface Payment {
+interface Payment {
   item: Item;
   dueDate: Day;
   amount: number;

@@ -1,4 +1,4 @@
-export interface PlacedLine {
+interface PlacedLine {
   text: string;
   left: number;
   top: number;

@@ -1,5 +1,5 @@
 import { useWording } from '../../context/wording';
-import { useTask } from '../../hooks/useTask';
+import { useSoleAttempt } from '../../hooks/useTask';
 import { Disc } from '../base/Disc';
 import { Explainer } from '../base/Explainer';
 import { Page } from '../base/Page';
@@ -15,7 +15,7 @@ interface Props<Picked> {
 
 export function RefusedFile<Picked>({ screenTitle, title, reason, pick, onPicked }: Props<Picked>) {
   const { t } = useWording();
-  const { run } = useTask();
+  const run = useSoleAttempt();
   async function pickAnother() {
     const picked = await pick();
     if (picked) onPicked(picked);

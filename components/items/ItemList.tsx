@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { LIST_FOOT, space } from '../../constants/theme';
 import { useWording } from '../../context/wording';
@@ -6,15 +6,17 @@ import { useGutter } from '../../hooks/useGutter';
 import { useToday } from '../../hooks/useToday';
 import type { Day } from '../../rules/day';
 import type { Item } from '../../rules/item';
-import type { Heading } from '../../rules/itemList';
+import type { Heading, ItemFilter } from '../../rules/itemList';
 import { layout } from '../base/layout';
 import { Text } from '../base/Text';
 import { ItemRow } from './ItemRow';
 
 interface Props {
   rows: readonly (Heading | Item)[];
-  /** The day that every row falls on, in a list for one day. */
-  day?: Day;
+  /** What picked the rows: a filter, or the day that they all fall on. */
+  pickedBy: ItemFilter | Day;
+  /** How many rows fit under the header of a tall phone. */
+  rowsInSight: number;
   header: ReactElement;
   empty: ReactElement;
   onOpen: (id: string) => void;
@@ -35,12 +37,15 @@ export function GroupHeading({ label, count }: { label: string; count: number })
   );
 }
 
-export function ItemList({ rows, day, header, empty, onOpen }: Props) {
+export function ItemList({ rows, pickedBy, rowsInSight, header, empty, onOpen }: Props) {
   const { t } = useWording();
   const today = useToday();
+  const day = typeof pickedBy === 'string' ? pickedBy : undefined;
+  // A new choice paints the rows in sight first, and those below them afterwards.
+  const isJustPicked = useDeferredValue(pickedBy) !== pickedBy;
   return (
     <FlatList
-      data={rows}
+      data={isJustPicked ? rows.slice(0, rowsInSight) : rows}
       renderItem={({ item: row }) =>
         'count' in row ? (
           <GroupHeading
@@ -53,7 +58,7 @@ export function ItemList({ rows, day, header, empty, onOpen }: Props) {
       }
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      initialNumToRender={8}
+      initialNumToRender={rowsInSight}
       windowSize={5}
       // Clipping would take the focus from the search box in the header.
       removeClippedSubviews={false}

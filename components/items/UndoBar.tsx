@@ -3,7 +3,7 @@ import { useServices } from '../../context/services';
 import { useWording } from '../../context/wording';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCooldown } from '../../hooks/useCooldown';
-import { useTask } from '../../hooks/useTask';
+import { useSoleAttempt } from '../../hooks/useTask';
 import type { Item } from '../../rules/item';
 import { Icon } from '../base/Icon';
 import { layout } from '../base/layout';
@@ -13,7 +13,7 @@ import { Text } from '../base/Text';
 export function UndoBar({ renewed }: { renewed: Item }) {
   const { t, format } = useWording();
   const { items } = useServices();
-  const { run } = useTask();
+  const run = useSoleAttempt();
   const [resting] = useCooldown({ fromMount: true });
   const outcome =
     renewed.status === 'done'

@@ -4,7 +4,7 @@ import { useServices } from '../../context/services';
 import { useWording } from '../../context/wording';
 import { useDayFormat } from '../../hooks/useDayFormat';
 import { useHousehold } from '../../hooks/useHousehold';
-import { useTask } from '../../hooks/useTask';
+import { useSoleAttempt } from '../../hooks/useTask';
 import type { ExportFormat } from '../../services/exchange';
 import { Dialog } from '../base/Dialog';
 import { EraseDialog } from './EraseDialog';
@@ -15,7 +15,7 @@ export function DataSettings() {
   const { t } = useWording();
   const navigation = useNavigation();
   const { backups, exchange } = useServices();
-  const { run } = useTask();
+  const run = useSoleAttempt();
   const formatDayOf = useDayFormat();
   const lastBackupAt = useHousehold(({ settings }) => settings.lastBackupAt);
   const [emptyExport, setEmptyExport] = useState<ExportFormat | null>(null);

@@ -10,7 +10,7 @@ import { siftDates } from './sift';
 import type { FoundDate } from './types';
 
 export { readTypedDate } from './typed';
-export type { DateLabel, DateOrder, FoundDate } from './types';
+export type { DateOrder, FoundDate } from './types';
 
 /** Every date in a recognised text, each once with what the paper calls it, and the one to preselect. */
 export function findDates(recognised: string, today: Day): { dates: FoundDate[]; chosen: Day | null } {

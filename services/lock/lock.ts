@@ -8,7 +8,7 @@ import { createPin } from './pin';
 const GRACE_MS = 2 * 60_000;
 
 /** `veiled`: nothing shows, but no PIN is asked yet, as at start and behind a picker. */
-export type Gate = 'veiled' | 'unreadable' | 'locked' | 'open';
+type Gate = 'veiled' | 'unreadable' | 'locked' | 'open';
 export type Lock = ReturnType<typeof createLock>;
 
 export function createLock({ store, language }: Core, adapters: Adapters, isOnErrand: () => boolean) {
@@ -22,6 +22,9 @@ export function createLock({ store, language }: Core, adapters: Adapters, isOnEr
     if (presence === 'background' && hasPin.get() && gate.get() === 'open') {
       leftAt = isOnErrand() ? { steady: clock.steady(), now: clock.now() } : null;
       gate.set(leftAt ? 'veiled' : 'locked');
+    } else if (presence === 'active' && gate.get() === 'unreadable') {
+      // iOS can start an app while the phone, and so its keychain, is still locked.
+      void load();
     } else if (presence === 'active' && leftAt) {
       // The steady clock stops while the phone sleeps, and the other can be set back.
       const away = Math.max(clock.steady() - leftAt.steady, Math.abs(clock.now() - leftAt.now));

@@ -24,7 +24,7 @@ import type { Notice } from './scheduler';
 /** Android pauses an app, and its alarms, after about 90 days without use. */
 const CHECK_IN_DAY = 75;
 
-export interface Situation {
+interface Situation {
   items: readonly Item[];
   now: number;
   zone: string;

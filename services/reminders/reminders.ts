@@ -13,7 +13,7 @@ import type { PermissionStatus } from './scheduler';
 
 export const TEST_DELAY_SECONDS = 5;
 
-export interface ReminderState {
+interface ReminderState {
   /** Null until the phone has been asked. */
   permission: PermissionStatus | null;
   planned: readonly Reminder[];

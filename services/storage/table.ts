@@ -2,7 +2,7 @@ import type { SqlConnection, SqlValue } from './database';
 
 type ColumnKind = 'key' | 'plain' | 'flag' | 'json';
 
-export interface Table<Row> {
+interface Table<Row> {
   name: string;
   readJson: (sql: SqlConnection) => Promise<string>;
   /** `clause` is SQL written in the source; whatever a user typed goes in `values`. */

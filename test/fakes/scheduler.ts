@@ -9,7 +9,7 @@ import type {
 import { createSignal } from '../../services/signal';
 import { createInbox } from './inbox';
 
-export interface NotificationCentre {
+interface NotificationCentre {
   permission: PermissionStatus;
   labels: NoticeLabels | null;
   /** Soonest first. */
@@ -19,7 +19,7 @@ export interface NotificationCentre {
   shown: Notice[];
 }
 
-export type Call = { name: 'schedule' | 'cancel' | 'present'; id: string };
+type Call = { name: 'schedule' | 'cancel' | 'present'; id: string };
 
 const FRESH: NotificationCentre = {
   permission: 'granted',

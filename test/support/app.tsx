@@ -4,6 +4,11 @@ import { settled, startWith } from './services';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// Lists and navigators update on real timers between a test's steps, which is no fault to warn of.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 /** Runs something that happens outside React, and waits for the app to finish reacting. */
 export const happen = (event = () => {}) =>
   act(async () => {

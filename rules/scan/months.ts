@@ -55,6 +55,26 @@ const STAMP_SLIPS: Lookalikes = {
 const spelledWith = (slips: Lookalikes): string[] =>
   ENGLISH.map((name) => name.replace(/[A-Z]/g, (letter) => `[${letter}${slips[letter] ?? ''}]`));
 
+/** Two letters that still name one month. Not MA or JU, which name two, nor NO, which comes before numbers. */
+const REMNANTS = [
+  'JA|AN',
+  'FE|EB',
+  'MR|AR',
+  'AP|PR',
+  'MY|AY',
+  'JN|UN',
+  'JL|UL',
+  'AU|UG',
+  'SE|EP',
+  'OC|CT',
+  'NV|OV',
+  'DE|EC',
+];
+
+/** A short name that has lost a letter or gained a space. */
+const brokenName = (index: number): string =>
+  `(?<![A-Z])${anyOf([...(ENGLISH[index] ?? '').slice(0, 3)].join(' ?'), REMNANTS[index] ?? '')}`;
+
 /** The labels that recognisers glue to a month, perhaps with a full stop read as a letter. */
 const STAMP = anyOf(
   'XP',
@@ -105,7 +125,7 @@ const markPlain = marker(
   (name) => `${name}${ENDS_WORD}${anyOf(STARTED_WORD, GLUED_WITH_FULL_YEAR)}`,
 );
 const markStamped = marker(
-  spelledWith(STAMP_SLIPS),
+  spelledWith(STAMP_SLIPS).map((name, index) => `${name}|${brokenName(index)}`),
   (name) => raw`${STAMP}[A-Z.: ]{0,2}?${name}(?=[\s.,/'-]{0,2}\d[\dO])`,
 );
 

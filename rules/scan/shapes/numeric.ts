@@ -126,6 +126,13 @@ export const WITH_FULL_YEAR = family(
       raw`${STARTS_NUMBER}${PADDED_DAY}${PADDED_DAY}${SUPPORTED_YEAR}${NO_DIGIT_AFTER}`,
       eitherOrder,
     ),
+    // EXP 2027081512, with a line number after the date
+    shape(
+      'faint',
+      raw`(?<=EXP[ .:]{0,2})${SUPPORTED_YEAR}${PADDED_MONTH}${PADDED_DAY}`,
+      yearMonthDay,
+      DAMAGED,
+    ),
     // 2027.0815 and 2027108/15
     shape('likely', alone(raw`${SUPPORTED_YEAR}\.${PADDED_MONTH}${PADDED_DAY}`), yearMonthDay, DAMAGED),
     shape(

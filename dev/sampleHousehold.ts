@@ -66,7 +66,8 @@ function sampleItems(today: Day) {
   }));
 }
 
-export async function loadSampleHousehold({ store, items, today }: Services): Promise<void> {
+export async function loadSampleHousehold({ store, items, money, today }: Services): Promise<void> {
   const present = new Set(store.household.get().items.map(({ title }) => title));
+  await money.setBudget('INR', 5_000_000);
   await items.add(sampleItems(today.get()).filter(({ title }) => !present.has(title)));
 }

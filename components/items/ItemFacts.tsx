@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useWording } from '../../context/wording';
 import { type Day, daysBetween } from '../../rules/day';
 import type { Item } from '../../rules/item';
+import { roughSpan } from '../../rules/urgency';
 import { Fact } from '../base/Fact';
 import { layout } from '../base/layout';
 import { Panel } from '../base/Panel';
@@ -11,10 +12,11 @@ import { Text } from '../base/Text';
 export function ItemFacts({ item, today }: { item: Item; today: Day }) {
   const { t, format } = useWording();
   const daysLeft = daysBetween(today, item.dueDate);
+  const isRoundedAbove = item.status === 'active' && roughSpan(Math.abs(daysLeft)).unit !== 'days';
   return (
     <Panel style={layout.stack}>
       <Fact label={t('editor.dueDate')} value={format.day(item.dueDate)} />
-      {item.status === 'active' && (
+      {isRoundedAbove && (
         <Fact label={t(daysLeft < 0 ? 'detail.daysOver' : 'detail.daysLeft')} value={Math.abs(daysLeft)} />
       )}
       <Fact label={t('editor.repeats')} value={format.period(item)} />

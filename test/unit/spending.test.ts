@@ -69,7 +69,7 @@ test.each([
 test.each([
   ['en', 64900, 'INR', '649'],
   ['en', 9_999_900, 'INR', '1 L'],
-  ['hi', 12_345_678_900, 'INR', '12.3 करोड़'],
+  ['hi', 12_345_678_900, 'INR', '12.3\nकरोड़'],
   ['en', 250_000_000, 'USD', '2.5M'],
 ])('in %s, a bar of %i minor %s reads %s', (language, amount, currency, text) => {
   expect(wordingFor(language).format.roughMoney(amount, currency)).toBe(text.normalize());

@@ -1,4 +1,4 @@
-import { addDays, daysBetween } from '../../rules/day';
+import { addDays, type Day, daysBetween } from '../../rules/day';
 import type { Item } from '../../rules/item';
 import {
   cycleReminders,
@@ -8,6 +8,7 @@ import {
   reminderId,
   type ReminderPlan,
 } from '../../rules/reminderPlan';
+import { renewsItself } from '../../rules/renewal';
 import {
   dayOfWall,
   instantOf,
@@ -45,22 +46,23 @@ export interface Agenda extends ReminderPlan {
   records: ScheduledReminder[];
 }
 
-/** One for each item, however many of its reminders were held up. */
+function isStillWanted(reminder: Reminder, today: Day): boolean {
+  const { item, dueDate, wall } = reminder;
+  // An automatic item has moved on by itself, but the user has yet to hear of the charge.
+  if (item.status === 'active' && renewsItself(item) && dueDate < today) return true;
+  return cycleReminders(item, 0).some((wanted) => wanted.wall === wall && wanted.dueDate === dueDate);
+}
+
+/** The latest for each item, however many of its reminders were held up. */
 function lateReminders({ items, pending }: Situation, wallNow: WallTime): Reminder[] {
-  const overdue = pending.flatMap(({ id, subject }) =>
-    subject && subject.wall <= wallNow ? { id, ...subject } : [],
-  );
-  const itemIds = new Set(overdue.map(({ itemId }) => itemId));
-  const isListed = (reminder: Reminder) =>
-    overdue.some(({ id, wall }) => wall === reminder.wall && id === reminderId(reminder));
-  return items
-    .filter(({ id }) => itemIds.has(id))
-    .flatMap(
-      (item) =>
-        cycleReminders(item, 0)
-          .filter(isListed)
-          .sort((a, b) => b.wall - a.wall)[0] ?? [],
-    );
+  const latest = new Map<Item, Reminder>();
+  const passed = pending.flatMap(({ subject }) => (subject && subject.wall <= wallNow ? subject : []));
+  for (const { itemId, dueDate, wall } of passed.sort((a, b) => a.wall - b.wall)) {
+    const item = items.find(({ id }) => id === itemId);
+    const reminder = item && { item, dueDate, wall, offsetDays: daysBetween(dayOfWall(wall), dueDate) };
+    if (reminder && isStillWanted(reminder, dayOfWall(wallNow))) latest.set(item, reminder);
+  }
+  return [...latest.values()];
 }
 
 function limitedTo(limit: number, { reminders, firstQueued }: ReminderPlan): ReminderPlan {

@@ -39,12 +39,13 @@ export async function applyAgenda(
     if ((await attempt(scheduler.cancel(id))) !== 'refused') held.delete(id);
   };
 
-  const wanted = new Set([...notices, ...late].map(({ id }) => id));
+  const toShow = allowed ? late : [];
+  const wanted = new Set([...notices, ...toShow].map(({ id }) => id));
   for (const { id } of pending) {
     if (!wanted.has(id)) await cancel(id);
   }
 
-  for (const notice of allowed ? late : []) {
+  for (const notice of toShow) {
     if ((await attempt(scheduler.present(notice))) !== 'refused') held.delete(notice.id);
   }
 

@@ -35,7 +35,7 @@ function passTime(world, advance) {
 }
 
 /** Does one thing in the app, sometimes with the system refusing calls or killing the process on the way. */
-async function attempt(world, run, { perform, items = world.items, language = world.language }) {
+async function attempt(world, run, { perform, isOpening, items = world.items, language = world.language }) {
   const { phone, random, counts } = world;
   const services = await run.services;
   const { commits, listings } = run;
@@ -52,14 +52,18 @@ async function attempt(world, run, { perform, items = world.items, language = wo
     await run.end();
   }
 
-  if (isAcknowledged || run.commits > commits) Object.assign(world, { items, language });
-  if (isAcknowledged) world.items = world.items.map((item) => rolled(item, world.today()));
-  world.isBehind =
+  const isSaved = isAcknowledged || run.commits > commits;
+  const isBehind =
     run.isDead || counts.refusedCalls > refusedCalls || (world.isBehind && run.listings === listings);
-  world.wasDenied = phone.scheduler.centre.get().permission !== 'granted';
-  if (!run.isDead || world.items.some(({ id }) => !id)) await checkNothingLost(world);
-
+  if (isSaved) Object.assign(world, { items, language });
+  world.isBehind ||= isBehind;
+  // The hours that a flight east has skipped.
   passTime(world, () => (world.knownZone = phone.zone));
+
+  if (isAcknowledged || (isSaved && isOpening))
+    world.items = world.items.map((item) => rolled(item, world.today()));
+  Object.assign(world, { isBehind, wasDenied: phone.scheduler.centre.get().permission !== 'granted' });
+  if (!run.isDead || world.items.some(({ id }) => !id)) await checkNothingLost(world);
   if (world.isBehind || world.wasDenied) return;
   Object.assign(world, { wereDropped: false, toldToOpenAt: null });
   checkSoonestArmed(world);
@@ -70,7 +74,7 @@ async function visit(world) {
   const run = launch(phone);
   counts.opens++;
   world.openedAt = phone.now;
-  await attempt(world, run, { perform: ({ catchUp }) => catchUp() });
+  await attempt(world, run, { perform: ({ catchUp }) => catchUp(), isOpening: true });
   for (let left = random.between(0, 3); left > 0 && !run.isDead; left--) {
     counts.changes++;
     await attempt(world, run, random.pick(Object.values(ACTIONS))(world));

@@ -133,3 +133,19 @@ test('an automatic item left for months has rolled on, logged each renewal and r
     ['08', '07', '06'].map((month) => ({ previousDue: `2027-${month}-05`, cost: 64900 })),
   );
 });
+
+test('a charge whose reminder was held up is still reported after the item has moved on', async () => {
+  const { phone } = await startWith([{ recurrence: 'monthly', autoRenew: true, offsets: [1] }]);
+  phone.scheduler.dropAlarms();
+  phone.advanceTo('2027-07-02 10:00');
+  await start(phone);
+  expect(bodies(phone.scheduler.deliveries)).toEqual(['Renewed automatically on 1 Jul 2027']);
+});
+
+test('without permission, no alarm is left at the old zone’s time', async () => {
+  const { phone } = await startWith([{}], { zone: 'Europe/London' });
+  phone.scheduler.set({ permission: 'denied' });
+  phone.zone = 'Asia/Kolkata';
+  await start(phone);
+  expect(phone.pendingTimes()).toEqual([]);
+});

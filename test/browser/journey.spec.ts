@@ -45,3 +45,16 @@ test('a double tap removes one reminder, and not the one that slides into its pl
   await app.addItem('Visa', '1 Jul 2027', () => app.control('Remove: 30 days before').dblclick());
   await expect(app.pendingTimes).toHaveCount(2);
 });
+
+test('check 12, language, with a widget whose rows open their items', async ({ app }) => {
+  await app.open();
+  const widget = app.control('Widget', 'region');
+  await expect(widget).toContainText('Nothing due.');
+  await app.addItem('Laptop warranty', '1 Jul 2027');
+  await app.openTab('Settings');
+  await app.choose('বাংলা');
+  await expect(widget).toContainText('30 দিন');
+  await widget.getByRole('link', { name: 'Laptop warranty' }).click();
+  await expect(app.text('বিস্তারিত')).toBeVisible();
+  await expect(app.control('Pending reminders', 'list').getByTitle(/জুলাই/)).toHaveCount(3);
+});

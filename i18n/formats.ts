@@ -32,7 +32,8 @@ export function createFormats(language: Language, t: TFunction) {
     const formatDay = dayAs(pattern);
     return (month: Month) => formatDay(firstDayOf(month));
   };
-  const day = dayAs('d MMM yyyy');
+  // Nobody shortens a month's name in everyday Hindi or Bengali.
+  const day = dayAs(language === 'en' ? 'd MMM yyyy' : 'd MMMM yyyy');
   const time = (timeOfDay: TimeOfDay) => {
     const hour = Number(timeOfDay.slice(0, 2));
     const [, part = 'night'] = DAY_PARTS.find(([until]) => hour < until) ?? [];

@@ -5,7 +5,7 @@ import { usePalette } from '../../context/palette';
 
 /** The ground of a screen: mist fading into the page. */
 export function Wash({ circles }: { circles?: boolean }) {
-  const { mist, page, sky, gold } = usePalette();
+  const { mist, page, sky } = usePalette();
   const id = useId().replace(/\W/g, '');
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -18,7 +18,7 @@ export function Wash({ circles }: { circles?: boolean }) {
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${id})`} />
         {circles && <Circle cx="95%" cy="6%" r={130} fill={sky} opacity={0.4} />}
-        {circles && <Circle cx="2%" cy="92%" r={110} fill={gold} opacity={0.1} />}
+        {circles && <Circle cx="2%" cy="92%" r={110} fill={sky} opacity={0.25} />}
       </Svg>
     </View>
   );

@@ -69,9 +69,14 @@ function eventOf(item: Item) {
 }
 
 export function writeIcs(items: readonly Item[]): string {
-  return ICAL.stringify([
-    'vcalendar',
-    [text('version', '2.0'), text('prodid', '-//Dinbaki//Dinbaki//EN')],
-    items.map(eventOf),
-  ]);
+  // One event at a time, so that a long list is never held as a tree.
+  const events = items.map((item) => ICAL.stringify(eventOf(item)).trimEnd());
+  return [
+    'BEGIN:VCALENDAR',
+    'VERSION:2.0',
+    'PRODID:-//Dinbaki//Dinbaki//EN',
+    ...events,
+    'END:VCALENDAR',
+    '',
+  ].join('\r\n');
 }

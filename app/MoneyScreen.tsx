@@ -1,7 +1,7 @@
 import { memo, useCallback } from 'react';
 import { Page } from '../components/base/Page';
 import { TabScreen } from '../components/base/TabScreen';
-import { WarningRow } from '../components/base/WarningRow';
+import { HistoryWarning } from '../components/items/HistoryWarning';
 import { ItemCounts } from '../components/money/ItemCounts';
 import { SpendingCards } from '../components/money/SpendingCards';
 import { useServices } from '../context/services';
@@ -22,13 +22,7 @@ const MoneyPage = memo(function MoneyPage({ items }: { items: readonly Item[] })
   return (
     <TabScreen title={t('tabs.Money')}>
       <Page>
-        {error !== undefined && (
-          <WarningRow
-            glyph="history"
-            text={t('detail.historyFailed')}
-            fix={{ label: t('common.tryAgain'), onPress: retry }}
-          />
-        )}
+        {error !== undefined && <HistoryWarning onRetry={retry} />}
         {records && <SpendingCards {...records} thisMonth={thisMonth} />}
         {records && items.length > 0 && <ItemCounts items={items} />}
       </Page>

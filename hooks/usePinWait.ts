@@ -11,7 +11,10 @@ export function usePinWait(): number {
   const { clock } = useAdapters();
   const lockUntil = useSignal(useServices().lock.pin.state)?.lockUntil ?? 0;
   return useSyncExternalStore(
-    useCallback((onTick) => everyTick(clock, SECOND_MS / 4, onTick), [clock]),
+    useCallback(
+      (onTick) => (lockUntil ? everyTick(clock, SECOND_MS / 4, onTick) : () => {}),
+      [clock, lockUntil],
+    ),
     () => Math.max(0, Math.ceil((lockUntil - clock.steady()) / SECOND_MS)),
   );
 }

@@ -3,6 +3,7 @@ import { amountText, readOptionalAmount } from './amount';
 import { readWholeNumber } from './digits';
 import { guessCategory } from './guessCategory';
 import { type Category, checkFields, type ItemFields, itemFieldsSchema } from './item';
+import { takesInterval } from './recurrence';
 import { readTypedDate } from './scan';
 import type { Preferences } from './settings';
 
@@ -51,7 +52,7 @@ export function readDraft(draft: Draft): { fields: ItemFields | null; invalid: D
     category: categoryOf(draft),
     dueDate: readTypedDate(draft.dueDate),
     recurrenceDays: recurrence === 'customDays' ? readWholeNumber(draft.recurrenceDays) : null,
-    interval: recurrence === 'monthly' || recurrence === 'yearly' ? readWholeNumber(draft.interval) : 1,
+    interval: takesInterval(recurrence) ? readWholeNumber(draft.interval) : 1,
     autoRenew: draft.autoRenew && recurrence !== 'none',
     cost: readOptionalAmount(draft.cost, draft.currency),
   });

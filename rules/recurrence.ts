@@ -4,6 +4,9 @@ import type { Item } from './item';
 export type Period = Pick<Item, 'recurrence' | 'recurrenceDays' | 'interval'>;
 type Schedule = Period & Pick<Item, 'dueDate' | 'anchorDay'>;
 
+export const takesInterval = (recurrence: Period['recurrence']): boolean =>
+  recurrence === 'monthly' || recurrence === 'yearly';
+
 /** The period in months, or null for one-offs and periods counted in days. */
 export function monthsPerPeriod({ recurrence, interval }: Period): number | null {
   if (recurrence === 'monthly') return interval;

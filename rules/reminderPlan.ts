@@ -103,10 +103,6 @@ export function planReminders(
   return { reminders: soonest.slice(0, limit), firstQueued: firstQueued === Infinity ? null : firstQueued };
 }
 
-/** The latest of the item's reminders that fell after `from` and by `to`. */
-export function lastReminderBetween(item: Item, from: WallTime, to: WallTime): Reminder | undefined {
-  return cycleReminders(item, 0)
-    .filter(({ wall }) => wall > from && wall <= to)
-    .sort(soonestFirst)
-    .pop();
-}
+/** Whether one of the item's reminders fell after `from` and by `to`. */
+export const hasReminderBetween = (item: Item, from: WallTime, to: WallTime): boolean =>
+  cycleReminders(item, 0).some(({ wall }) => wall > from && wall <= to);

@@ -22,7 +22,7 @@ export function createCore(store: Store, adapters: CoreAdapters): Core {
   const { clock, system } = adapters;
   const surroundings = createSurroundings(store, adapters);
   const items = createItems(store, adapters);
-  const reminders = createReminders(store, surroundings.language, adapters);
+  const reminders = createReminders(store, surroundings.voice, adapters);
   const absence = createAbsence(store, clock);
 
   async function rollOver() {

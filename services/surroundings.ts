@@ -3,8 +3,9 @@ import { type Language, languageToSpeak } from '../rules/settings';
 import { dayOfWall, instantOf, wallTime, type WallTime, wallTimeAt } from '../rules/wallTime';
 import type { CoreAdapters } from './coreAdapters';
 import type { Clock } from './phone';
-import { createSignal, type Signal, type Unsubscribe } from './signal';
+import { createSignal, partOf, type Signal, type Unsubscribe } from './signal';
 import type { Store } from './storage/store';
+import { type Voice, voiceFor } from './voice';
 
 const LARGE_TEXT = 1.25;
 
@@ -28,6 +29,8 @@ export function everyTick(clock: Clock, periodMs: number, onTick: () => void): U
 export interface Surroundings {
   today: Signal<Day>;
   language: Signal<Language>;
+  /** How notifications and widgets are worded. */
+  voice: Signal<Voice>;
   hasLargeText: Signal<boolean>;
   reread: () => void;
 }
@@ -35,13 +38,15 @@ export interface Surroundings {
 export function createSurroundings({ household }: Store, { clock, system }: CoreAdapters): Surroundings {
   const readLanguage = () => languageToSpeak(household.get().settings.language, system.languages());
   const today = createSignal(todayOn(clock));
-  const language = createSignal(readLanguage());
+
   const hasLargeText = createSignal(system.textScale() > LARGE_TEXT);
+  const readVoice = () => voiceFor(readLanguage())(household.get().settings.hideNames);
+  const voice = createSignal(readVoice());
   const reread = () => {
     hasLargeText.set(system.textScale() > LARGE_TEXT);
     today.set(todayOn(clock));
-    language.set(readLanguage());
+    voice.set(readVoice());
   };
   household.subscribe(reread);
-  return { today, language, hasLargeText, reread };
+  return { today, voice, language: partOf(voice, ({ language }) => language), hasLargeText, reread };
 }

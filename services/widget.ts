@@ -1,4 +1,3 @@
-import { wordingFor } from '../i18n/wording';
 import { addDays, type Day, daysBetween } from '../rules/day';
 import { glanceAt } from '../rules/glance';
 import type { Item } from '../rules/item';
@@ -9,8 +8,8 @@ import { instantOf, wallTime } from '../rules/wallTime';
 import type { CoreAdapters } from './coreAdapters';
 import type { Core } from './core';
 import { coalesce } from './queue';
-import type { Voice } from './reminders/notices';
 import { partOf } from './signal';
+import type { Voice } from './voice';
 
 const TIMELINE_DAYS = 42;
 
@@ -81,19 +80,12 @@ function contentOn(
 export type Widget = ReturnType<typeof createWidget>;
 
 export function createWidget(
-  { store, today, language, catchUp, reread }: Core,
+  { store, today, voice, catchUp, reread }: Core,
   homeWidget: HomeWidget,
   { clock, system }: CoreAdapters,
 ) {
-  const contentFor = (day: Day, countsDays?: boolean) => {
-    const { items, settings } = store.household.get();
-    return contentOn(
-      day,
-      items,
-      { ...wordingFor(language.get()), hideNames: settings.hideNames },
-      countsDays,
-    );
-  };
+  const contentFor = (day: Day, countsDays?: boolean) =>
+    contentOn(day, store.household.get().items, voice.get(), countsDays);
 
   const feed: WidgetFeed = {
     current: () => contentFor(today.get()),
@@ -108,10 +100,9 @@ export function createWidget(
   // A widget that cannot be drawn must not fail the change behind it; the next change draws it again.
   const redraw = coalesce(() => homeWidget.redraw(feed).catch(system.logError));
   partOf(store.household, ({ items }) => items).subscribe(redraw);
-  partOf(store.household, ({ settings }) => settings.hideNames).subscribe(redraw);
   // Each open or resume too, since the zone may have changed and the timeline runs out.
   partOf(store.household, ({ settings }) => settings.lastSeenAt).subscribe(redraw);
-  language.subscribe(redraw);
+  voice.subscribe(redraw);
   today.subscribe(redraw);
 
   return {

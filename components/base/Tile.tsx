@@ -5,6 +5,7 @@ import { radius, space } from '../../constants/theme';
 import { usePalette } from '../../context/palette';
 import { Disc } from './Disc';
 import { layout } from './layout';
+import { Note } from './Note';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -36,11 +37,7 @@ export function Tile({ label, caption, glyph, tone = 'warranty', chosen, onPress
       <Disc glyph={glyph} tone={tone} size={36} />
       <View style={layout.shrink}>
         <Text variant="label">{label}</Text>
-        {caption !== undefined && (
-          <Text variant="caption" ink="quiet">
-            {caption}
-          </Text>
-        )}
+        {caption !== undefined && <Note>{caption}</Note>}
       </View>
     </Touchable>
   );

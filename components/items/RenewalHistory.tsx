@@ -10,7 +10,7 @@ import { layout } from '../base/layout';
 import { Note } from '../base/Note';
 import { Panel } from '../base/Panel';
 import { Text } from '../base/Text';
-import { WarningRow } from '../base/WarningRow';
+import { HistoryWarning } from './HistoryWarning';
 
 export function RenewalHistory({ item }: { item: Item }) {
   const { t, format } = useWording();
@@ -25,15 +25,7 @@ export function RenewalHistory({ item }: { item: Item }) {
     item,
   );
 
-  if (error) {
-    return (
-      <WarningRow
-        glyph="history"
-        text={t('detail.historyFailed')}
-        fix={{ label: t('common.tryAgain'), onPress: retry }}
-      />
-    );
-  }
+  if (error) return <HistoryWarning onRetry={retry} />;
   return (
     <Panel title={t('detail.history')} style={layout.stack}>
       {events?.length === 0 && <Note>{t('detail.noHistory')}</Note>}

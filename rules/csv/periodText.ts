@@ -1,11 +1,9 @@
 import { westernDigits } from '../digits';
-import type { Period } from '../recurrence';
+import { type Period, takesInterval } from '../recurrence';
 
 export function periodText({ recurrence, recurrenceDays, interval }: Period): string {
   if (recurrence === 'customDays') return `customDays:${recurrenceDays}`;
-  return (recurrence === 'monthly' || recurrence === 'yearly') && interval > 1
-    ? `${recurrence}:${interval}`
-    : recurrence;
+  return takesInterval(recurrence) && interval > 1 ? `${recurrence}:${interval}` : recurrence;
 }
 
 /** Our own forms and everyday ones, without their spaces and punctuation. */

@@ -1,4 +1,4 @@
-import { lastReminderBetween } from '../../rules/reminderPlan';
+import { hasReminderBetween } from '../../rules/reminderPlan';
 import { wallTimeAt } from '../../rules/wallTime';
 import type { DueItem } from '../items';
 import type { Clock } from '../phone';
@@ -22,7 +22,7 @@ export function createAbsence(store: Store, clock: Clock) {
       if (settings.lastSeenAt !== null) {
         const from = wallTimeAt(settings.lastSeenAt, clock.timeZone());
         const to = wallNow(clock);
-        const fell = from < to ? items.filter((item) => lastReminderBetween(item, from, to)) : [];
+        const fell = from < to ? items.filter((item) => hasReminderBetween(item, from, to)) : [];
         if (fell.length > 0) reminded.set([...reminded.get(), ...fell]);
       }
       return markSeen();

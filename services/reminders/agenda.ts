@@ -19,7 +19,8 @@ import {
   wallTimeAt,
 } from '../../rules/wallTime';
 import type { ScheduledReminder } from '../storage/tables';
-import { appNotice, reminderNotice, type Voice } from './notices';
+import type { Voice } from '../voice';
+import { appNotice, reminderNotice } from './notices';
 import type { Notice } from './scheduler';
 
 /** Android pauses an app, and its alarms, after about 90 days without use. */

@@ -2,6 +2,7 @@ import type { Wording } from '../../i18n/wording';
 import type { Category } from '../../rules/item';
 import { type Reminder, reminderId } from '../../rules/reminderPlan';
 import { renewsItself } from '../../rules/renewal';
+import type { Voice } from '../voice';
 import type { Notice } from './scheduler';
 
 const VERBS = {
@@ -12,10 +13,6 @@ const VERBS = {
   medicine: 'expires',
   other: 'due',
 } as const satisfies Record<Category, string>;
-
-export interface Voice extends Wording {
-  hideNames: boolean;
-}
 
 function sentenceFor({ item, dueDate }: Reminder, daysLeft: number, { t, format, hideNames }: Voice): string {
   const ownVerb = renewsItself(item) ? 'autoRenews' : VERBS[item.category];

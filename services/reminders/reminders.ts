@@ -1,4 +1,3 @@
-import { wordingFor } from '../../i18n/wording';
 import type { Reminder } from '../../rules/reminderPlan';
 import type { Language } from '../../rules/settings';
 import type { WallTime } from '../../rules/wallTime';
@@ -6,6 +5,7 @@ import type { CoreAdapters } from '../coreAdapters';
 import { coalesce } from '../queue';
 import { createSignal, partOf, type Signal } from '../signal';
 import type { Store } from '../storage/store';
+import type { Voice } from '../voice';
 import { drawUpAgenda } from './agenda';
 import { applyAgenda } from './applyAgenda';
 import { createLedger } from './ledger';
@@ -26,7 +26,7 @@ interface ReminderState {
 
 export type Reminders = ReturnType<typeof createReminders>;
 
-export function createReminders(store: Store, language: Signal<Language>, adapters: CoreAdapters) {
+export function createReminders(store: Store, voice: Signal<Voice>, adapters: CoreAdapters) {
   const { scheduler, clock, system } = adapters;
   const state = createSignal<ReminderState>({
     permission: null,
@@ -41,14 +41,14 @@ export function createReminders(store: Store, language: Signal<Language>, adapte
   let testAt: number | null = null;
 
   async function label() {
-    const { t, language: spoken } = wordingFor(language.get());
-    if (labelledIn === spoken) return;
+    const { t, language } = voice.get();
+    if (labelledIn === language) return;
     await scheduler.setLabels({
       channel: t('notice.channel'),
       renew: t('detail.markRenewed'),
       snooze: t('notice.snooze'),
     });
-    labelledIn = spoken;
+    labelledIn = language;
   }
 
   async function run(reissue: boolean) {
@@ -62,7 +62,7 @@ export function createReminders(store: Store, language: Signal<Language>, adapte
       items,
       now,
       zone: clock.timeZone(),
-      voice: { ...wordingFor(language.get()), hideNames: settings.hideNames },
+      voice: voice.get(),
       pending,
       delivered,
       checkInTime: system.android && settings.defaultTime,
@@ -111,8 +111,7 @@ export function createReminders(store: Store, language: Signal<Language>, adapte
   }
 
   partOf(store.household, ({ items }) => items).subscribe(sync);
-  partOf(store.household, ({ settings }) => settings.hideNames).subscribe(sync);
-  language.subscribe(sync);
+  voice.subscribe(sync);
 
   return {
     state: state as Signal<ReminderState>,
